@@ -1,0 +1,26 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+    testMatch: ['**/*.test.{js,jsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/server/'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    clearMocks: true,
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
