@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, getTint, useTheme } from '../utils/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** A tinted strip that reports a condition or a failure beside the content it concerns. */
+export default function Notice({ icon = 'alert-circle', color = 'accent', title, message, style }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: getTint(colors, colors[color]) }, style]}
+    >
+      <Icon name={icon} color={color} />
+      <View style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        {message && <AppText variant="caption">{message}</AppText>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.small,
+    borderCurve: 'continuous',
+  },
+  text: { flex: 1 },
+});
