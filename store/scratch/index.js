@@ -1,0 +1,1 @@
+export function registerScratchListeners(_startListening, _services) {}

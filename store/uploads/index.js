@@ -1,0 +1,3 @@
+export const uploadsReducer = (state = {}) => state;
+export function registerUploadListeners(_startListening, _services) {}
+export const selectPendingPostCount = () => 0;
