@@ -15,7 +15,7 @@ export default function Drawing({ shapes, gridSize, size, grayscale, style, test
       source={{ uri: `data:image/svg+xml;base64,${btoa(svg)}` }}
       style={[{ width: size, height: size }, style]}
       contentFit="contain"
-      cachePolicy="memory"
+      cachePolicy="memory-disk"
       accessible={false}
       accessibilityLabel=""
       aria-hidden

@@ -4,7 +4,9 @@ import { parseDrawing } from './drawing';
 import { convertToGrayscale } from './style';
 
 function getLandmarkEntry(iso2) {
-  return landmarks[iso2] ?? landmarks.FR;
+  const entry = landmarks[iso2];
+  if (!entry) throw new Error(`No landmark for iso2 "${iso2}"`);
+  return entry;
 }
 
 /** @returns {{ key: string, name: string }} the landmark of the country `iso2`. */
@@ -21,5 +23,7 @@ export function getLandmarkShapes(iso2, { grayscale = false } = {}) {
 
 /** Returns the shapes of assets/illustrations/`name`.svg in paint order, on the 128-unit grid. */
 export function getIllustrationShapes(name) {
-  return parseDrawing(illustrations[name] ?? illustrations.logo);
+  const drawing = illustrations[name];
+  if (!drawing) throw new Error(`No illustration with name "${name}"`);
+  return parseDrawing(drawing);
 }
