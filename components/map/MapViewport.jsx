@@ -3,9 +3,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { getCanvasSize, getOverview, getVisibleBounds } from '../../utils/map/camera';
-import { layOutDots } from '../../utils/map/dots';
 import { findCountryAt } from '../../utils/map/hitTest';
-import { layOutMarkers } from '../../utils/map/markers';
+import { layOutMap } from '../../utils/map/layout';
 import { doBoundsIntersect, getBoundsAround } from '../../utils/map/world';
 import CanvasLayer from './CanvasLayer';
 import MapMarker from './MapMarker';
@@ -27,10 +26,7 @@ export default function MapViewport({
 }) {
   const { scale } = camera;
   const canvasSize = useMemo(() => getCanvasSize(viewport, PixelRatio.get()), [viewport]);
-  const layout = useMemo(() => {
-    const dots = layOutDots(statusByIso2, scale);
-    return { scale, dots, markers: layOutMarkers(statusByIso2, dots, scale) };
-  }, [statusByIso2, scale]);
+  const layout = useMemo(() => layOutMap(statusByIso2, scale), [statusByIso2, scale]);
 
   const onTap = useCallback(
     (worldPoint) => {
