@@ -54,6 +54,7 @@ const accountSlice = createSlice({
   selectors: {
     selectUser: ({ me }) => me?.user ?? null,
     selectPartner: ({ me }) => me?.partner ?? null,
+    selectPartnerName: ({ me }) => me?.partner?.displayName ?? 'Your partner',
     selectCouple: ({ me }) => me?.couple ?? null,
     selectInviteCode: ({ me }) => me?.inviteCode ?? null,
     selectDissolvedCouple: ({ me }) => me?.dissolvedCouple ?? null,
@@ -68,6 +69,7 @@ export const accountReducer = accountSlice.reducer;
 export const {
   selectUser,
   selectPartner,
+  selectPartnerName,
   selectCouple,
   selectInviteCode,
   selectDissolvedCouple,

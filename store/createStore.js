@@ -17,7 +17,7 @@ import { registerSessionListeners } from './sessionListeners';
 import { registerSyncListeners } from './syncListeners';
 import { syncQueueReducer } from './syncQueue';
 import { uiReducer } from './ui';
-import { registerUploadListeners, uploadsReducer } from './uploads';
+import { registerUploadListeners, uploadActivityReducer, uploadsReducer } from './uploads';
 
 // Raise this and add a redux-persist migration whenever a persisted slice changes shape.
 const STORAGE_VERSION = 1;
@@ -33,6 +33,7 @@ function createReducers(storage) {
     device: deviceReducer,
     notifications: notificationsReducer,
     ui: uiReducer,
+    uploadActivity: uploadActivityReducer,
     account: persistSlice('account', accountReducer),
     countryStates: persistSlice('countryStates', countryStatesReducer),
     preferences: persistSlice('preferences', preferencesReducer),
