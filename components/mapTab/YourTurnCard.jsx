@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+import { selectPartner, selectPartnerName } from '../../store/account';
+import { selectCountryProgress } from '../../store/countryProgress';
+import { getCountry } from '../../utils/countries';
+import { formatTimeAgo } from '../../utils/dates';
+import { useNow } from '../../utils/hooks/useNow';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import PromptCard from '../PromptCard';
+
+export default function YourTurnCard({ iso2, waitingCount }) {
+  const now = useNow();
+  const partner = useSelector(selectPartner);
+  const partnerName = useSelector(selectPartnerName);
+  const { partnerFinishedAt } = useSelector((state) => selectCountryProgress(state, iso2));
+  const { name } = getCountry(iso2);
+
+  return (
+    <PromptCard
+      leading={<Avatar person={partner} color="partner" size={40} />}
+      title={`Your turn: ${name}`}
+      detail={
+        waitingCount > 1
+          ? `${partnerName} scratched it and ${waitingCount - 1} more`
+          : `${partnerName} scratched it ${formatTimeAgo(partnerFinishedAt, now)}`
+      }
+      trailing={
+        <Button
+          label="Scratch"
+          aria-label={`Scratch ${name}`}
+          isCompact
+          onPress={() => router.navigate(`/countries/${iso2}/scratch`)}
+        />
+      }
+    />
+  );
+}
