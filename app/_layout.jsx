@@ -2,14 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useSelector } from 'react-redux';
 import CrashState from '../components/CrashState';
-import NotificationBanner from '../components/notifications/NotificationBanner';
 import Overlay from '../components/Overlay';
 import UnpairedDialog from '../components/profile/UnpairedDialog';
 import AccountLoading from '../components/session/AccountLoading';
 import SessionSync from '../components/session/SessionSync';
 import { useDeviceState } from '../components/session/useDeviceState';
 import { useIsAppReady } from '../components/session/useIsAppReady';
-import Toast from '../components/Toast';
 import { selectIsPaired, selectUser } from '../store/account';
 import { selectHasSeenIntroduction } from '../store/preferences';
 import { selectIsSignedIn } from '../store/session';
@@ -44,10 +42,7 @@ export default function RootLayout() {
       {isSignedIn && <SessionSync />}
       {isSignedIn && !user ? <AccountLoading /> : <RootStack user={user} />}
       {user && <UnpairedDialog />}
-      <Overlay>
-        <NotificationBanner />
-        <Toast />
-      </Overlay>
+      <Overlay />
     </ThemeProvider>
   );
 }

@@ -1,11 +1,41 @@
-import { StyleSheet, View } from 'react-native';
+import { Fragment } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useSelector } from 'react-redux';
+import { selectBannerEntries } from '../store/notifications';
+import { selectToast } from '../store/ui';
 import { SPACING } from '../utils/theme';
+import NotificationBanner from './notifications/NotificationBanner';
+import Toast from './Toast';
 
-/** Stacks its children at the top of the window, above every screen. */
-export default function Overlay({ children }) {
+// iOS presents sheets above the root view. This container goes above whatever is presented at the
+// time that it mounts.
+function IosWindowContainer({ children }) {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
+const WindowContainer = Platform.OS === 'ios' ? IosWindowContainer : Fragment;
+
+/** Stacks the notification banner and the toast at the top of the window, above every screen. */
+export default function Overlay() {
   const { top } = useSafeAreaInsets();
-  return <View style={[styles.overlay, { top: top + SPACING.sm }]}>{children}</View>;
+  const hasToast = useSelector(selectToast) !== null;
+  const hasBanner = useSelector(selectBannerEntries).length > 0;
+  if (!hasToast && !hasBanner) return null;
+
+  return (
+    <WindowContainer>
+      <View style={[styles.overlay, { top: top + SPACING.sm }]}>
+        <NotificationBanner />
+        <Toast />
+      </View>
+    </WindowContainer>
+  );
 }
 
 const styles = StyleSheet.create({

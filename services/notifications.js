@@ -2,9 +2,10 @@ import * as Notifications from 'expo-notifications';
 
 /** Resolves to 'granted', 'denied' or 'undetermined'. */
 export async function getPermissionStatus() {
-  const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
-  return canAskAgain ? status : 'denied';
+  // Android 13 and later report the status 'denied' before the first prompt too.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export async function requestPermission() {

@@ -15,8 +15,8 @@ const notificationsSlice = createSlice({
     notificationReceived(state, { payload: entry }) {
       state.bannerEntries.push(entry);
     },
-    bannerDismissed(state) {
-      state.bannerEntries = [];
+    bannerDismissed(state, { payload: types }) {
+      state.bannerEntries = state.bannerEntries.filter(({ type }) => !types.includes(type));
     },
   },
   extraReducers: (builder) => builder.addCase(cacheCleared, () => initialState),

@@ -1,3 +1,68 @@
-export default function NotificationBanner() {
-  return null;
+import { usePathname } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectPartner, selectPartnerName } from '../../store/account';
+import { bannerDismissed, selectBannerEntries } from '../../store/notifications';
+import { useOpenRoute } from '../../utils/hooks/useOpenRoute';
+import { getNextBanner } from '../../utils/notificationBanner';
+import { MIN_TOUCH_SIZE, SPACING } from '../../utils/theme';
+import Avatar from '../Avatar';
+import IconButton from '../IconButton';
+import PromptCard from '../PromptCard';
+
+const BANNER_DURATION_MS = 7000;
+
+// A banner would only cover the screen that already shows its news.
+function isNewsOnScreen({ types, href }, pathname) {
+  if (types.includes('opened')) return pathname === '/opened' || pathname === `${href}/scratch`;
+  return types.includes('comment') && pathname === href;
 }
+
+export default function NotificationBanner() {
+  const dispatch = useDispatch();
+  const openRoute = useOpenRoute();
+  const pathname = usePathname();
+  const partner = useSelector(selectPartner);
+  const partnerName = useSelector(selectPartnerName);
+  const entries = useSelector(selectBannerEntries);
+  const banner = useMemo(() => getNextBanner(entries, partnerName), [entries, partnerName]);
+  const isVisible = banner !== null && !isNewsOnScreen(banner, pathname);
+
+  useEffect(() => {
+    if (!banner) return undefined;
+    if (isVisible) AccessibilityInfo.announceForAccessibility(banner.title);
+    const durationMs = isVisible ? BANNER_DURATION_MS : 0;
+    const timeoutId = setTimeout(() => dispatch(bannerDismissed(banner.types)), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [banner, isVisible, dispatch]);
+
+  if (!isVisible) return null;
+
+  const dismissBanner = () => dispatch(bannerDismissed(banner.types));
+  function openBanner() {
+    dismissBanner();
+    openRoute(banner.href);
+  }
+
+  return (
+    <Animated.View key={banner.types[0]} entering={FadeInUp} style={styles.banner}>
+      <PromptCard
+        leading={<Avatar person={partner} color="partner" size={MIN_TOUCH_SIZE} />}
+        title={banner.title}
+        detail={banner.detail}
+        trailing={<View style={styles.dismissSpace} />}
+        onPress={openBanner}
+      />
+      <IconButton icon="close" label="Dismiss" onPress={dismissBanner} style={styles.dismiss} />
+    </Animated.View>
+  );
+}
+
+// The dismiss button lies over the card, since a screen reader cannot reach a nested button.
+const styles = StyleSheet.create({
+  banner: { justifyContent: 'center' },
+  dismissSpace: { width: MIN_TOUCH_SIZE - SPACING.sm },
+  dismiss: { position: 'absolute', right: SPACING.md },
+});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsPaired } from '../../store/account';
@@ -8,10 +7,12 @@ import { selectIsForeground, selectIsOnline } from '../../store/device';
 import { registerDeviceToken } from '../../store/notifications';
 import { startRealtimeUpdates } from '../../store/realtime';
 import { pairingOpened, selectIsPairingRequested } from '../../store/ui';
+import { useOpenRoute } from '../../utils/hooks/useOpenRoute';
 
 /** Keeps the store in step with the server for as long as a user is signed in. */
 export default function SessionSync() {
   const dispatch = useDispatch();
+  const openRoute = useOpenRoute();
   const isPaired = useSelector(selectIsPaired);
   const isOnline = useSelector(selectIsOnline);
   const isForeground = useSelector(selectIsForeground);
@@ -39,8 +40,8 @@ export default function SessionSync() {
   useEffect(() => {
     if (!isPairingRequested) return;
     dispatch(pairingOpened());
-    router.navigate('/pairing');
-  }, [isPairingRequested, dispatch]);
+    openRoute('/pairing');
+  }, [isPairingRequested, openRoute, dispatch]);
 
   return null;
 }
