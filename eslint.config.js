@@ -35,6 +35,11 @@ module.exports = defineConfig([
   {
     files: ['scripts/**', 'e2e/**', 'bench/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
-    rules: { 'no-console': 'off' },
+    rules: {
+      'no-console': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      // Playwright reads a fixture's dependencies from its first parameter, which may be `{}`.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);

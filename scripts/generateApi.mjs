@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
 import openapiTypescript, { astToString } from 'openapi-typescript';
-import * as prettier from 'prettier';
+import prettier from 'prettier';
 import typescript from 'typescript';
 import YAML from 'yaml';
 
