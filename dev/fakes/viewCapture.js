@@ -1,1 +1,5 @@
-export { captureView } from '../../services/viewCapture';
+import { captureRef } from 'react-native-view-shot';
+
+export function captureView(viewRef) {
+  return captureRef(viewRef, { format: 'png', result: 'data-uri' });
+}
