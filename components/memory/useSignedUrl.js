@@ -14,9 +14,10 @@ const MIN_REFRESH_INTERVAL_MS = 60_000;
 export function useSignedUrl(mediaKey, inlineUrl) {
   const isOnline = useSelector(selectIsOnline);
   const [lastFailure, setLastFailure] = useState(null);
-  // A recycled list cell keeps its state, so a failure counts only for the source that had it.
+  // A failure counts until connectivity changes, or a recycled list cell gets another source.
   const source = inlineUrl ?? mediaKey;
-  const failure = lastFailure?.source === source ? lastFailure : null;
+  const isFailureCurrent = lastFailure?.source === source && lastFailure?.isOnline === isOnline;
+  const failure = isFailureCurrent ? lastFailure : null;
 
   const isSkipped = !mediaKey || (Boolean(inlineUrl) && !failure);
   const query = api.useGetMediaUrlQuery({ key: mediaKey }, { skip: isSkipped });
@@ -25,7 +26,7 @@ export function useSignedUrl(mediaKey, inlineUrl) {
   function reportFailure() {
     const time = Date.now();
     const isRepeated = failure !== null && time - failure.time < MIN_REFRESH_INTERVAL_MS;
-    setLastFailure({ source, time, isRepeated });
+    setLastFailure({ source, isOnline, time, isRepeated });
     if (!isSkipped && !isRepeated) query.refetch();
   }
 
@@ -34,9 +35,9 @@ export function useSignedUrl(mediaKey, inlineUrl) {
     query.refetch();
   }
 
-  const retryFailedLoad = useEffectEvent(() => hasFailed && retryLoad());
+  const retryFailedRequest = useEffectEvent(() => hasFailed && query.refetch());
   useEffect(() => {
-    if (isOnline) retryFailedLoad();
+    if (isOnline) retryFailedRequest();
   }, [isOnline]);
 
   const fetchedUrl = query.isFetching || hasFailed ? undefined : query.currentData?.url;

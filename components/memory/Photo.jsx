@@ -1,0 +1,31 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import MediaRetryButton from './MediaRetryButton';
+import Thumbnail from './Thumbnail';
+import { useSignedUrl } from './useSignedUrl';
+
+const FADE_DURATION_MS = 150;
+
+/** Fills its parent with a memory's full photo, over its thumbnail while that loads. */
+export default function Photo({ memory, contentFit, isFullResolution = false }) {
+  const { url, hasFailed, reportFailure, retryLoad } = useSignedUrl(memory.mediaKey);
+  return (
+    <>
+      <Thumbnail mediaKey={memory.thumbnailKey} url={memory.thumbnailUrl} contentFit={contentFit} />
+      {url && (
+        <Image
+          alt=""
+          source={{ uri: url, cacheKey: memory.mediaKey }}
+          contentFit={contentFit}
+          allowDownscaling={!isFullResolution}
+          transition={FADE_DURATION_MS}
+          onError={reportFailure}
+          style={styles.image}
+        />
+      )}
+      {hasFailed && <MediaRetryButton onRetry={retryLoad} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });
