@@ -1,3 +1,4 @@
-export const uploadsReducer = (state = {}) => state;
-export function registerUploadListeners(_startListening, _services) {}
-export const selectPendingPostCount = () => 0;
+export { uploadActivityReducer } from './activity';
+export { registerUploadListeners } from './listeners';
+export { selectPendingPostCount } from './selectors';
+export { uploadsReducer } from './slice';
