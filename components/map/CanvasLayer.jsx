@@ -6,11 +6,11 @@ import MapCanvas from './MapCanvas';
  * Places a MapCanvas in world coordinates by inverting the camera that it was drawn with. The
  * drawing and this transform change in one commit, so a redraw never shifts the map.
  */
-export default function CanvasLayer({ camera, size, ...canvasProps }) {
+export default function CanvasLayer({ camera, size, testID, ...canvasProps }) {
   const [left, top] = getVisibleBounds(camera, size);
   const transform = [{ translateX: left }, { translateY: top }, { scale: 1 / camera.scale }];
   return (
-    <View style={[styles.layer, size, { transform }]}>
+    <View testID={testID} style={[styles.layer, size, { transform }]}>
       <MapCanvas camera={camera} size={size} {...canvasProps} />
     </View>
   );

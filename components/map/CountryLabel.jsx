@@ -19,7 +19,7 @@ export default function CountryLabel({ text, width, height, isOpen, isTag }) {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  backing: { borderRadius: 8, backgroundColor: 'rgba(11, 27, 46, 0.68)' },
+  backing: { borderRadius: 8, backgroundColor: 'rgba(11, 27, 46, 0.62)' },
   text: {
     fontFamily: FONTS.bold,
     fontSize: LABEL_FONT_SIZE,

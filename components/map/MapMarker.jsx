@@ -6,9 +6,10 @@ import CountryLabel from './CountryLabel';
 import TurnBadge from './TurnBadge';
 
 function MarkerContent({ marker }) {
-  const { type, iso2, status, text, width, height } = marker;
+  const { type, iso2, status, text, width, height, offsetX } = marker;
   if (type === 'landmark') return <Landmark iso2={iso2} size={width} />;
-  if (type === 'badge') return <TurnBadge iso2={iso2} status={status} width={width} />;
+  if (type === 'badge')
+    return <TurnBadge iso2={iso2} status={status} width={width} isMirrored={offsetX < 0} />;
   return (
     <CountryLabel
       text={text}

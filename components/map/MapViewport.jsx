@@ -61,6 +61,7 @@ export default function MapViewport({
         <Animated.View testID="map-camera" style={[styles.camera, cameraStyle]}>
           <CanvasLayer {...OVERVIEW} statusByIso2={statusByIso2} isOverview />
           <CanvasLayer
+            testID="map-canvas"
             camera={camera}
             size={canvasSize}
             statusByIso2={statusByIso2}

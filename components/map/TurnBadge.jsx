@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { BADGE_HEIGHT } from '../../utils/map/markers';
+import { BADGE_HEIGHT } from '../../utils/map/markerCandidates';
 import { createThemedStyles, FONTS, RADIUS, useTheme } from '../../utils/theme';
 
 const BADGES = {
@@ -10,13 +10,19 @@ const BADGES = {
 const ICON_SIZE = 16;
 const PADDING = (BADGE_HEIGHT - ICON_SIZE) / 2;
 
-/** The badge of a half-scratched country. At a `width` of BADGE_HEIGHT it shows only its icon. */
-export default function TurnBadge({ iso2, status, width }) {
+/**
+ * The badge of a half-scratched country. At a `width` of BADGE_HEIGHT it shows only its icon.
+ * `isMirrored` puts the icon on the right, for a badge that extends to the left of its country.
+ */
+export default function TurnBadge({ iso2, status, width, isMirrored }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { text, color } = BADGES[status];
   return (
-    <View testID={`map-badge-${iso2}`} style={[styles.badge, { width }]}>
+    <View
+      testID={`map-badge-${iso2}`}
+      style={[styles.badge, isMirrored && styles.mirrored, { width }]}
+    >
       <View style={styles.icon}>
         <View style={[styles.iconHalf, { backgroundColor: colors[color] }]} />
       </View>
@@ -39,6 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0px 1px 3px rgba(8, 20, 36, 0.35)',
   },
+  mirrored: { flexDirection: 'row-reverse' },
   icon: {
     width: ICON_SIZE,
     height: ICON_SIZE,

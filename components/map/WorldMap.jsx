@@ -28,6 +28,8 @@ export default function WorldMap({
   const styles = useStyles();
   const { colors } = useTheme();
   const viewportRef = useRef(null);
+  // A deep link asks for a country before the map has a size.
+  const pendingFocusRef = useRef(null);
   const [viewport, setViewport] = useState(null);
   const [lastCamera, setLastCamera] = useState(initialCamera);
   const camera = useMemo(
@@ -41,7 +43,12 @@ export default function WorldMap({
     // A hidden screen has no size.
     if (isUnchanged || size.width === 0 || size.height === 0) return;
     setViewport(size);
-    setLastCamera((current) => current ?? getDefaultCamera(size, insets));
+    const startCamera = lastCamera ?? getDefaultCamera(size, insets);
+    const focus = pendingFocusRef.current;
+    pendingFocusRef.current = null;
+    setLastCamera(
+      focus ? getFocusCamera(startCamera, focus.iso2, size, focus.insets) : startCamera,
+    );
   }
 
   const handleMotionEnd = useCallback(
@@ -55,7 +62,11 @@ export default function WorldMap({
   useImperativeHandle(ref, () => ({
     focusCountry(iso2, { bottomInset = insets.bottom } = {}) {
       const focusInsets = { top: insets.top, bottom: bottomInset };
-      viewportRef.current?.moveTo(getFocusCamera(camera, iso2, viewport, focusInsets));
+      if (viewport) {
+        viewportRef.current.moveTo(getFocusCamera(camera, iso2, viewport, focusInsets));
+      } else {
+        pendingFocusRef.current = { iso2, insets: focusInsets };
+      }
     },
   }));
 

@@ -46,6 +46,11 @@ const ANCHOR_OVERRIDES = {
 const FOCUS_AREA_RATIO = 0.08;
 const FOCUS_DISTANCE_RATIO = 0.5;
 
+// A small country's markers stand beside it, by preference on the side with the most sea.
+const SIDES = { above: [0, -1], below: [0, 1], right: [1, 0], left: [-1, 0] };
+const SIDE_SAMPLE_DISTANCES = [2, 4, 6, 9];
+const SMALL_COUNTRY_MAX_SIZE = 6;
+
 const GRATICULE_STEP_DEGREES = 15;
 const WAVE_SPACING = 26;
 const WAVE_CLEARANCE = 7;
@@ -102,6 +107,18 @@ function getFocusRings(rings, mainRing) {
   );
 }
 
+/** Returns the keys of SIDES, starting with the side of `x`, `y` that has the least land. */
+function rankSides(x, y, landRings) {
+  const countLandSamples = ([dx, dy]) =>
+    SIDE_SAMPLE_DISTANCES.filter((distance) =>
+      containsPoint(landRings, [x + dx * distance, y + dy * distance]),
+    ).length;
+  return Object.entries(SIDES)
+    .map(([side, direction]) => ({ side, landCount: countLandSamples(direction) }))
+    .sort((first, second) => first.landCount - second.landCount)
+    .map(({ side }) => side);
+}
+
 function buildPlacement(iso2, ringsByKey, projection) {
   const rings = ringsByKey[iso2];
   const interiorPoint = findInteriorPoint(rings);
@@ -110,10 +127,13 @@ function buildPlacement(iso2, ringsByKey, projection) {
   const mainRing = override ? findNearestRing(rings, [x, y]) : getLargestRing(rings);
   const crossingDistances = getCrossings(rings, y).map((crossing) => Math.abs(crossing - x));
   const innerWidth = containsPoint(rings, [x, y]) ? 2 * Math.min(...crossingDistances) : 0;
+  const size = Math.sqrt(getRingArea(mainRing));
+  const landRings = Object.values(ringsByKey).flat();
   return {
     anchor: roundAll([x, y]),
     innerSize: roundAll([innerWidth, 2 * interiorPoint.distance]),
-    size: roundTo(Math.sqrt(getRingArea(mainRing)), 2),
+    size: roundTo(size, 2),
+    sides: size < SMALL_COUNTRY_MAX_SIZE ? rankSides(x, y, landRings) : undefined,
     bounds: formatBounds(rings),
     focusBounds: formatBounds(getFocusRings(rings, mainRing)),
   };

@@ -7,7 +7,7 @@ export const MAX_SCALE = 32;
 /** The sea left and right of the world, in world units. */
 export const WORLD_MARGIN = 14;
 
-const FIRST_VIEW = { x: 428, y: 158, worldWidth: 134 };
+const FIRST_VIEW = { x: 428, y: 170, worldWidth: 134 };
 
 // A focused country takes between these shares of the free area, but a tiny one keeps its
 // surroundings in view.

@@ -6,7 +6,7 @@ const TINY_PLACEMENTS = PLACEMENTS.filter(({ size }) => size < TINY_COUNTRY_MAX_
 
 // In points. A country that is larger on screen shows its own shape.
 const MAX_DOTTED_SCREEN_SIZE = 9;
-const MIN_RADIUS = 2;
+const MIN_RADIUS = 1.6;
 const MAX_RADIUS = 5;
 const RADIUS_PER_SCALE = 1.4;
 

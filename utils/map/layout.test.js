@@ -1,7 +1,8 @@
 import { COUNTRIES } from '../countries';
 import { MAX_SCALE } from './camera';
 import { layOutMap } from './layout';
-import { BADGE_HEIGHT, getMarkerBounds } from './markers';
+import { BADGE_HEIGHT } from './markerCandidates';
+import { getMarkerBounds } from './markers';
 import { doBoundsIntersect } from './world';
 
 const SCALES = [0.4, 1, 2.9, 6, 12, MAX_SCALE];
@@ -71,7 +72,11 @@ test('a label appears once it fits inside its country', () => {
 });
 
 test('a tiny country gets a tag beside its dot when zoomed in', () => {
-  expect(findMarker({}, 10, 'MT', 'tag').offsetY).toBeGreaterThan(0);
+  expect(findMarker({}, 10, 'MT', 'tag')).toMatchObject({ text: 'MALTA' });
+});
+
+test("a tiny country's landmark stands on the sea, not on a neighbour", () => {
+  expect(findMarker({ MT: 'open' }, 3, 'MT', 'landmark').offsetY).toBeGreaterThan(0);
 });
 
 test('a dot gives way to the shape when the country is large enough', () => {

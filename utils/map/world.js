@@ -9,9 +9,9 @@ export const WORLD_HEIGHT = layout.height;
 export const GRATICULE = layout.graticule;
 
 /**
- * One `{ iso2, anchor, innerSize, size, bounds, focusBounds }` per country, largest first.
+ * One `{ iso2, anchor, innerSize, size, sides, bounds, focusBounds }` per country, largest first.
  * `innerSize` is the room for a label at `anchor`, and `size` the square root of the area of the
- * land mass there.
+ * land mass there. A small country has `sides`: where a marker beside it covers the least land.
  */
 export const PLACEMENTS = Object.entries(layout.placements)
   .map(([iso2, placement]) => ({ iso2, ...placement }))
