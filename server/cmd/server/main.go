@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"twofoil/server/internal/app"
@@ -27,10 +28,19 @@ type config struct {
 	SMTP        mail.SMTPConfig
 }
 
+// redisLogger keeps go-redis from writing unstructured lines. It reports each failed dial, so its
+// level is debug, and the broker warns of the outage.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.DebugContext(ctx, fmt.Sprintf(format, arguments...))
+}
+
 func main() {
 	var logLevel slog.LevelVar
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel}))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 	if err := runServer(logger, &logLevel); err != nil {
 		logger.Error("server failed", "error", err)
 		os.Exit(1)

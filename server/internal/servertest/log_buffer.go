@@ -1,0 +1,24 @@
+package servertest
+
+import (
+	"strings"
+	"sync"
+)
+
+// LogBuffer collects a server's log lines.
+type LogBuffer struct {
+	mutex sync.Mutex
+	text  strings.Builder
+}
+
+func (b *LogBuffer) Write(data []byte) (int, error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.Write(data)
+}
+
+func (b *LogBuffer) String() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.String()
+}
