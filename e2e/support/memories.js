@@ -38,7 +38,7 @@ function getPhotoBlobs() {
 }
 
 async function readMediaFile(fileName, type) {
-  return new Blob([await readFile(path.join(__dirname, 'media', fileName))], { type });
+  return new Blob([await readFile(path.join(__dirname, '../fixtures/album', fileName))], { type });
 }
 
 export async function postPhoto(account, fields) {
