@@ -21,6 +21,8 @@ const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   backing: { borderRadius: 8, backgroundColor: 'rgba(11, 27, 46, 0.62)' },
   text: {
+    // The box has an estimated width, which must not wrap the text.
+    marginHorizontal: -LABEL_FONT_SIZE,
     fontFamily: FONTS.bold,
     fontSize: LABEL_FONT_SIZE,
     lineHeight: LABEL_LINE_HEIGHT,

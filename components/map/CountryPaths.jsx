@@ -6,8 +6,10 @@ export default function CountryPaths({ paths, lockedFill, borderWidth, openBorde
   const colors = useMapColors();
   return (
     <G fillRule="evenodd" strokeLinejoin="round" strokeWidth={borderWidth}>
-      <Path d={paths.locked} fill={lockedFill} stroke={colors.border} />
-      <Path d={paths.half} fill={colors.halfFill} stroke={colors.halfBorder} />
+      {paths.locked !== '' && <Path d={paths.locked} fill={lockedFill} stroke={colors.border} />}
+      {paths.half !== '' && (
+        <Path d={paths.half} fill={colors.halfFill} stroke={colors.halfBorder} />
+      )}
       {Object.entries(paths.openByColor).map(([color, path]) => (
         <Path
           key={color}

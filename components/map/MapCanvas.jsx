@@ -16,7 +16,7 @@ const GRATICULE_WIDTH = 0.8;
 const FULL_STROKE_SCALE = 2.5;
 
 // Native gradients have no spreadMethod, so the foil's stops are repeated.
-const FOIL_REPEAT_COUNT = 5;
+const FOIL_REPEAT_COUNT = 7;
 // The sea starts and ends in the color that WorldMap shows beyond the poles.
 const SEA_STOPS = [
   { offset: 0.08, colorIndex: 0 },

@@ -1,56 +1,65 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { clamp, getVisibleBounds, toTransform } from '../../utils/map/camera';
 import { getDotPaths, getLandPaths, GRATICULE_PATH } from '../../utils/map/paths';
-import { doBoundsIntersect, getPlacement, WORLD_HEIGHT, WORLD_WIDTH } from '../../utils/map/world';
+import {
+  doBoundsIntersect,
+  getPlacement,
+  PLACEMENTS,
+  WORLD_HEIGHT,
+  WORLD_WIDTH,
+} from '../../utils/map/world';
 import Landmark from '../artwork/Landmark';
 import MapCanvas from './MapCanvas';
+import TopScrim from './TopScrim';
 
-// Regions are in world units. The world leaves out Antarctica until it is open.
-const INHABITED_WORLD = { width: WORLD_WIDTH, height: 444 };
-const WHOLE_WORLD = { width: WORLD_WIDTH, height: WORLD_HEIGHT };
-const EUROPE = { x: 428, y: 163, width: 98, height: 104 };
+// Lengths are in world units, so that both pictures look the same at any size.
 
-const MUTED_LAND_COLOR = 'rgba(214, 226, 235, 0.45)';
+// The world leaves out Antarctica until it is open.
+const INHABITED_WORLD_HEIGHT = 444;
+const MUTED_LAND_COLOR = 'rgba(214, 226, 235, 0.35)';
 const GRATICULE_COLOR = 'rgba(255, 255, 255, 0.08)';
-// In points. An open country that is smaller on screen gets a dot.
-const MIN_VISIBLE_SIZE = 2.5;
-const DOT_RADIUS = 1.9;
-const LINE_WIDTH = 0.5;
+const GRATICULE_WIDTH = 1.2;
+const OPEN_BORDER_COLOR = '#FFFFFF';
+// A few open countries need emphasis to be seen; many would drown in it.
+const CROWDED_MIN_OPEN_COUNT = 60;
+const SPARSE_STYLE = { maxDottedSize: 7, dotRadius: 6, borderWidth: 1 };
+const CROWDED_STYLE = { maxDottedSize: 2.5, dotRadius: 3.5, borderWidth: 0.5 };
 
-// In world units.
+const EUROPE = { x: 425, y: 156, width: 102 };
 const MIN_LANDMARK_SIZE = 14;
 const MAX_LANDMARK_SIZE = 21;
-const LANDMARK_TO_COUNTRY_RATIO = 1.2;
+const LANDMARK_TO_COUNTRY_RATIO = 1.1;
+const SCRIM_HEIGHT_RATIO = 0.24;
 
 function WorldPicture({ size, openIso2s, statusByIso2 }) {
-  const region = statusByIso2.AQ ? WHOLE_WORLD : INHABITED_WORLD;
-  const scale = Math.min(size.width / region.width, size.height / region.height);
-  const land = getLandPaths(statusByIso2, [0, 0, region.width, region.height], 'medium');
-  const dots = openIso2s
-    .map((iso2) => ({ iso2, ...getPlacement(iso2) }))
-    .filter((placement) => placement.size * scale < MIN_VISIBLE_SIZE)
-    .map(({ iso2, anchor: [x, y] }) => ({ iso2, x, y, radius: DOT_RADIUS }));
-  const dotPaths = getDotPaths(statusByIso2, dots, scale);
-  const lineWidth = LINE_WIDTH / scale;
+  const bounds = [0, 0, WORLD_WIDTH, statusByIso2.AQ ? WORLD_HEIGHT : INHABITED_WORLD_HEIGHT];
+  const { maxDottedSize, dotRadius, borderWidth } =
+    openIso2s.length >= CROWDED_MIN_OPEN_COUNT ? CROWDED_STYLE : SPARSE_STYLE;
+  const land = getLandPaths(statusByIso2, bounds, 'medium');
+  const dots = PLACEMENTS.filter(
+    (placement) => statusByIso2[placement.iso2] && placement.size < maxDottedSize,
+  ).map(({ iso2, anchor: [x, y] }) => ({ iso2, x, y, radius: dotRadius }));
+  const openPaths = [land, getDotPaths(statusByIso2, dots, 1)].flatMap(({ openByColor }) =>
+    Object.entries(openByColor),
+  );
 
   return (
-    <Svg {...size} viewBox={`0 0 ${region.width} ${region.height}`}>
-      <Path d={GRATICULE_PATH} fill="none" stroke={GRATICULE_COLOR} strokeWidth={lineWidth} />
+    <Svg {...size} viewBox={bounds.join(' ')}>
+      <Path d={GRATICULE_PATH} fill="none" stroke={GRATICULE_COLOR} strokeWidth={GRATICULE_WIDTH} />
       <Path d={land.all} fill={MUTED_LAND_COLOR} />
-      {Object.entries(land.openByColor).map(([color, path]) => (
-        <Path key={color} d={path} fill={color} fillRule="evenodd" />
-      ))}
-      {Object.entries(dotPaths.openByColor).map(([color, path]) => (
-        <Path key={color} d={path} fill={color} stroke="#FFFFFF" strokeWidth={lineWidth} />
-      ))}
+      <G stroke={OPEN_BORDER_COLOR} strokeWidth={borderWidth} strokeLinejoin="round">
+        {openPaths.map(([color, path], index) => (
+          <Path key={index} d={path} fill={color} />
+        ))}
+      </G>
     </Svg>
   );
 }
 
 function EuropePicture({ size, openIso2s, statusByIso2 }) {
-  const scale = Math.max(size.width / EUROPE.width, size.height / EUROPE.height);
+  const scale = size.width / EUROPE.width;
   const camera = { x: EUROPE.x, y: EUROPE.y, scale };
   const { translateX, translateY } = toTransform(camera, size);
   const bounds = getVisibleBounds(camera, size);
@@ -78,6 +87,7 @@ function EuropePicture({ size, openIso2s, statusByIso2 }) {
   return (
     <>
       <MapCanvas camera={camera} size={size} statusByIso2={statusByIso2} />
+      <TopScrim height={size.height * SCRIM_HEIGHT_RATIO} />
       {landmarks}
     </>
   );

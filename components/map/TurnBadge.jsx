@@ -1,6 +1,8 @@
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { BADGE_HEIGHT } from '../../utils/map/markerCandidates';
-import { createThemedStyles, FONTS, RADIUS, useTheme } from '../../utils/theme';
+import { FONTS, RADIUS } from '../../utils/theme';
+// A dark badge would vanish on the dark sea, so both themes use the light colors.
+import { lightColors as colors } from '../../utils/theme/colors';
 
 const BADGES = {
   myTurn: { text: 'Your turn', color: 'accent' },
@@ -15,8 +17,6 @@ const PADDING = (BADGE_HEIGHT - ICON_SIZE) / 2;
  * `isMirrored` puts the icon on the right, for a badge that extends to the left of its country.
  */
 export default function TurnBadge({ iso2, status, width, isMirrored }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { text, color } = BADGES[status];
   return (
     <View
@@ -35,7 +35,7 @@ export default function TurnBadge({ iso2, status, width, isMirrored }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   badge: {
     height: BADGE_HEIGHT,
     flexDirection: 'row',
@@ -62,4 +62,4 @@ const useStyles = createThemedStyles((colors) => ({
     textAlign: 'center',
     color: colors.text,
   },
-}));
+});

@@ -1,13 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import tinycolor from 'tinycolor2';
 import { clampCamera, getDefaultCamera, getFocusCamera } from '../../utils/map/camera';
-import { createThemedStyles, useTheme } from '../../utils/theme';
+import { createThemedStyles } from '../../utils/theme';
 import MapViewport from './MapViewport';
-
-const SCRIM_OPACITIES = [0.92, 0.72, 0];
-const SCRIM_LOCATIONS = [0, 0.4, 1];
+import TopScrim from './TopScrim';
 
 /**
  * The interactive world map, which fills its parent.
@@ -26,7 +22,6 @@ export default function WorldMap({
   onCountryPress,
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const viewportRef = useRef(null);
   // A deep link asks for a country before the map has a size.
   const pendingFocusRef = useRef(null);
@@ -70,10 +65,6 @@ export default function WorldMap({
     },
   }));
 
-  const scrimColors = SCRIM_OPACITIES.map((opacity) =>
-    tinycolor(colors.deepOceanGradient[0]).setAlpha(opacity).toRgbString(),
-  );
-
   return (
     <View
       testID="world-map"
@@ -95,16 +86,11 @@ export default function WorldMap({
           onCountryPress={onCountryPress}
         />
       )}
-      <LinearGradient
-        colors={scrimColors}
-        locations={SCRIM_LOCATIONS}
-        style={[styles.scrim, { height: insets.top }]}
-      />
+      <TopScrim height={insets.top} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.oceanGradient[0] },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 }));

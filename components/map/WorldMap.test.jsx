@@ -16,7 +16,7 @@ function layOutViewport() {
   fireEvent(screen.getByTestId('world-map'), 'layout', { nativeEvent: { layout: VIEWPORT } });
 }
 
-function renderMap(statusByIso2 = {}) {
+function renderUnmeasuredMap(statusByIso2 = {}) {
   const props = { ref: createRef(), onCameraChange: jest.fn(), onCountryPress: jest.fn() };
   render(
     <GestureHandlerRootView>
@@ -28,6 +28,11 @@ function renderMap(statusByIso2 = {}) {
       />
     </GestureHandlerRootView>,
   );
+  return props;
+}
+
+function renderMap(statusByIso2) {
+  const props = renderUnmeasuredMap(statusByIso2);
   layOutViewport();
   return props;
 }
@@ -87,4 +92,11 @@ test('focusCountry moves the camera to the country', async () => {
   act(() => ref.current.focusCountry('MT', { bottomInset: 0 }));
   await finishAnimations();
   expect(onCameraChange.mock.lastCall[0].x).toBeCloseTo(getPlacement('MT').anchor[0], 0);
+});
+
+test('focusCountry before the first layout opens the map at the country', () => {
+  const { ref } = renderUnmeasuredMap({ JP: 'myTurn' });
+  ref.current.focusCountry('JP');
+  layOutViewport();
+  expect(screen.getByTestId('map-badge-JP')).toBeOnTheScreen();
 });

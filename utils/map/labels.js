@@ -4,7 +4,7 @@ export const LABEL_FONT_SIZE = 10;
 export const LABEL_LINE_HEIGHT = 13;
 export const LABEL_LETTER_SPACING = 0.7;
 
-// Upper bounds of Inter Bold's capitals, in em. Layout runs before any text is rendered.
+// Estimated widths of Inter Bold's capitals, in em. Layout runs before any text is rendered.
 const NARROW_CHARACTERS = " I.'-";
 const WIDE_CHARACTERS = 'MW';
 const CHARACTER_WIDTHS = { narrow: 0.34, regular: 0.74, wide: 1.04 };

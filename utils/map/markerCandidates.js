@@ -15,6 +15,13 @@ const LANDMARK_SIZES = [72, 56, 44, MIN_LANDMARK_SIZE];
 const LANDMARK_BASE_SIZE = 26;
 const LANDMARK_GROWTH_PER_COUNTRY_POINT = 0.45;
 const LANDMARK_GROWTH_PER_SCALE = 2;
+// A crowded landmark may move this far and still stand on its country's anchor.
+const LANDMARK_SHIFTS = [
+  [-9, -9],
+  [9, -9],
+  [-9, 9],
+  [9, 9],
+];
 // When zoomed out, a landmark would hide a small country's color and all its neighbours.
 const LANDMARK_MIN_COUNTRY_SIZE = 14;
 const ALL_LANDMARKS_MIN_SCALE = 1.5;
@@ -23,7 +30,7 @@ const ALL_LANDMARKS_MIN_SCALE = 1.5;
 const TAG_MIN_SCALE = 9;
 const TAG_PADDING = { x: 6, y: 2 };
 // A tag on a country smaller than this would hide it.
-const TAG_MIN_COVERED_SIZE = 40;
+const TAG_MIN_COVERED_SIZE = 56;
 
 const DEFAULT_SIDES = ['below', 'right', 'left', 'above'];
 const GAP = 1;
@@ -70,10 +77,16 @@ export function getLandmarkCandidates(site) {
     scale * LANDMARK_GROWTH_PER_SCALE,
   );
   const maxSize = Math.max(LANDMARK_BASE_SIZE + growth, MIN_LANDMARK_SIZE);
-  return LANDMARK_SIZES.filter((size) => size <= maxSize).flatMap((size) => {
-    const landmark = createMarker('landmark', site, getSquare(size));
-    return site.dot ? placeBesideDot(landmark, site) : [landmark];
-  });
+  const landmarks = LANDMARK_SIZES.filter((size) => size <= maxSize).map((size) =>
+    createMarker('landmark', site, getSquare(size)),
+  );
+  if (site.dot) return landmarks.flatMap((landmark) => placeBesideDot(landmark, site));
+  const shiftedLandmarks = LANDMARK_SHIFTS.map(([offsetX, offsetY]) => ({
+    ...landmarks.at(-1),
+    offsetX,
+    offsetY,
+  }));
+  return [...landmarks, ...shiftedLandmarks];
 }
 
 /** `symbol` is the country's badge or landmark, if it has one. */

@@ -8,6 +8,8 @@ import {
 } from './markerCandidates';
 import { doBoundsIntersect, getBoundsAround, PLACEMENTS } from './world';
 
+// A marker's box may touch the rim of a dot, since its drawing does not fill the corners.
+const DOT_CORE_RATIO = 0.2;
 const BADGE_TEXT_MIN_SCALE = 1.5;
 // In points. A badge with less room around it shows only its icon.
 const BADGE_TEXT_CLEARANCE = 10;
@@ -25,7 +27,9 @@ export function getMarkerBounds({ x, y, offsetX, offsetY, width, height }, scale
  */
 export function layOutMarkers(statusByIso2, dots, scale) {
   const dotByIso2 = new Map(dots.map((dot) => [dot.iso2, dot]));
-  const dotBounds = dots.map(({ x, y, radius }) => getBoundsAround(x * scale, y * scale, radius));
+  const dotBounds = dots.map(({ x, y, radius }) =>
+    getBoundsAround(x * scale, y * scale, radius * DOT_CORE_RATIO),
+  );
   const sites = PLACEMENTS.map((placement) => ({
     ...placement,
     scale,
