@@ -38,7 +38,7 @@ export default function ProfileScreen() {
         </ListGroup>
         <NotificationPermissionCard />
         <NotificationToggles />
-        <AccountActions user={user} dialogName={dialogName} onDialogChange={setDialogName} />
+        <AccountActions dialogName={dialogName} onDialogChange={setDialogName} />
       </ScrollView>
     </Screen>
   );

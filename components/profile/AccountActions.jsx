@@ -12,7 +12,7 @@ import UnpairDialog from './UnpairDialog';
 import { useAlbumExport } from './useAlbumExport';
 
 /** The lower part of Profile. `dialogName` is the screen's one open dialog, or null. */
-export default function AccountActions({ user, dialogName, onDialogChange }) {
+export default function AccountActions({ dialogName, onDialogChange }) {
   const partner = useSelector(selectPartner);
   const isForeground = useSelector(selectIsForeground);
   const isFocused = useIsFocused();
@@ -62,7 +62,7 @@ export default function AccountActions({ user, dialogName, onDialogChange }) {
         />
       </ListGroup>
       {dialogName === 'unpair' && partner && <UnpairDialog {...dialogProps} />}
-      {dialogName === 'deleteAccount' && <DeleteAccountDialog user={user} {...dialogProps} />}
+      {dialogName === 'deleteAccount' && <DeleteAccountDialog {...dialogProps} />}
     </>
   );
 }

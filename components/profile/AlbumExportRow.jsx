@@ -30,7 +30,7 @@ function DownloadProgress({ downloadedBytes, mediaSizeBytes, onCancel }) {
     <View>
       <ListRow
         {...ICON_PROPS}
-        label="Downloading memories"
+        label="Downloading…"
         detail={detail}
         trailing={<IconButton icon="close" label="Cancel download" onPress={onCancel} />}
       />

@@ -41,7 +41,8 @@ export default function ConsequencesDialog({
       <OfflineNotice message="This needs a connection." />
       {onDownload && (
         <Button
-          label="Download memories first"
+          label="Download album first"
+          icon="download-outline"
           disabled={!isOnline || isPending}
           onPress={onDownload}
         />

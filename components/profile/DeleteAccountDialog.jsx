@@ -25,7 +25,7 @@ function getPartnerConsequence({ partner, dissolvedCouple, now }) {
   );
 }
 
-export default function DeleteAccountDialog({ user, partner, onDownload, onClose }) {
+export default function DeleteAccountDialog({ partner, onDownload, onClose }) {
   const dispatch = useDispatch();
   const dissolvedCouple = useSelector(selectDissolvedCouple);
   const now = useNow();
@@ -40,14 +40,14 @@ export default function DeleteAccountDialog({ user, partner, onDownload, onClose
       icon: 'trash',
       color: 'accent',
       title: 'Right away',
-      text: 'Your profile, scratches, trips, memories and comments are deleted, and you are signed out everywhere.',
+      text: 'Your profile, scratches, trips, memories and comments are deleted. You're signed out.',
     },
     getPartnerConsequence({ partner, dissolvedCouple, now }),
     {
       icon: 'ban',
       color: 'textSecondary',
       title: "This can't be undone",
-      text: `Signing in again as ${user.email} starts an empty account.`,
+      text: 'Signing in again starts an empty account.',
     },
   ].filter(Boolean);
 

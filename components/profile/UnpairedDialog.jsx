@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -16,7 +17,7 @@ function getExplanation(dissolvedCouple, now) {
   const cause = partnerName ? `${partnerName} has unpaired` : 'Your partner deleted their account';
   const outlook = restoreDate
     ? `Nothing has been deleted yet: if you two pair again before ${restoreDate}, everything comes back.`
-    : "They can't be restored. Your own account is still here, whenever you want to start a new map.";
+    : "The map and album can't be restored. Your own account is still here, whenever you want to start a new map.";
   return {
     title: 'Your shared map has closed',
     message: `${cause}, so your map and album are closed for both of you. We're sorry if this comes as a surprise.\n\n${outlook}`,
@@ -36,7 +37,8 @@ function Explanation({ dissolvedCouple }) {
 
   function acknowledgeUnpairing() {
     dispatch(preferencesChanged({ acknowledgedDissolvedAt: dissolvedCouple.dissolvedAt }));
-    goToMap();
+    if (router.canDismiss()) goToMap();
+    else router.navigate('/');
   }
 
   return (
