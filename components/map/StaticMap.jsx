@@ -12,7 +12,6 @@ import {
 } from '../../utils/map/world';
 import Landmark from '../artwork/Landmark';
 import MapCanvas from './MapCanvas';
-import TopScrim from './TopScrim';
 
 // Lengths are in world units, so that both pictures look the same at any size.
 
@@ -31,7 +30,6 @@ const EUROPE = { x: 425, y: 156, width: 102 };
 const MIN_LANDMARK_SIZE = 14;
 const MAX_LANDMARK_SIZE = 21;
 const LANDMARK_TO_COUNTRY_RATIO = 1.1;
-const SCRIM_HEIGHT_RATIO = 0.24;
 
 function WorldPicture({ size, openIso2s, statusByIso2 }) {
   const bounds = [0, 0, WORLD_WIDTH, statusByIso2.AQ ? WORLD_HEIGHT : INHABITED_WORLD_HEIGHT];
@@ -87,7 +85,6 @@ function EuropePicture({ size, openIso2s, statusByIso2 }) {
   return (
     <>
       <MapCanvas camera={camera} size={size} statusByIso2={statusByIso2} />
-      <TopScrim height={size.height * SCRIM_HEIGHT_RATIO} />
       {landmarks}
     </>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { clampCamera, getDefaultCamera, getFocusCamera } from '../../utils/map/camera';
 import { createThemedStyles } from '../../utils/theme';
 import MapViewport from './MapViewport';
-import TopScrim from './TopScrim';
+import StatusBarScrim from './StatusBarScrim';
 
 /**
  * The interactive world map, which fills its parent.
@@ -86,7 +86,7 @@ export default function WorldMap({
           onCountryPress={onCountryPress}
         />
       )}
-      <TopScrim height={insets.top} />
+      <StatusBarScrim height={insets.top} />
     </View>
   );
 }

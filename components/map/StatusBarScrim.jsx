@@ -7,7 +7,7 @@ const OPACITIES = [0.9, 0.68, 0];
 const LOCATIONS = [0, 0.4, 1];
 
 /** Darkens the top of a map, so that the light status bar stays readable over foil. */
-export default function TopScrim({ height }) {
+export default function StatusBarScrim({ height }) {
   const [seaColor] = useTheme().colors.deepOceanGradient;
   const colors = OPACITIES.map((opacity) => tinycolor(seaColor).setAlpha(opacity).toRgbString());
   return (
