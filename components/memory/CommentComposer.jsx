@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { api } from '../../store/api';
 import { selectIsOnline } from '../../store/device';
@@ -23,6 +23,7 @@ export default function CommentComposer({ memoryId, draft, onChangeDraft, onFocu
   const isOnline = useSelector(selectIsOnline);
   const [createComment, { error, isLoading }] = api.useCreateCommentMutation();
   const unconfirmedBodyRef = useRef(null);
+  const singleLineStyle = { height: INPUT_HEIGHT * useWindowDimensions().fontScale };
 
   const text = draft.trim();
   const length = countCodePoints(text);
@@ -57,7 +58,7 @@ export default function CommentComposer({ memoryId, draft, onChangeDraft, onFocu
           value={draft}
           onChangeText={onChangeDraft}
           onFocus={onFocus}
-          style={[fieldStyles.box, fieldStyles.input, styles.input, !draft && styles.emptyInput]}
+          style={[fieldStyles.box, fieldStyles.input, styles.input, !draft && singleLineStyle]}
         />
         <IconButton
           icon="arrow-up"
@@ -83,6 +84,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     borderRadius: RADIUS.medium,
   },
-  // iOS keeps a multiline input's height after its text is cleared from code.
-  emptyInput: { height: INPUT_HEIGHT },
 });

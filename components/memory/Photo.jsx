@@ -14,7 +14,7 @@ export default function Photo({ memory, contentFit, isFullResolution = false }) 
       <Thumbnail mediaKey={memory.thumbnailKey} url={memory.thumbnailUrl} contentFit={contentFit} />
       {url && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri: url, cacheKey: memory.mediaKey }}
           contentFit={contentFit}
           allowDownscaling={!isFullResolution}

@@ -8,8 +8,9 @@ export default function Thumbnail({ mediaKey, url, contentFit = 'cover' }) {
   if (!signedUrl.url) return null;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri: signedUrl.url, cacheKey: mediaKey }}
+      cachePolicy="memory-disk"
       recyclingKey={mediaKey}
       contentFit={contentFit}
       onError={signedUrl.reportFailure}

@@ -3,25 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import LibraryVideoPlayer from 'react-native-video-player';
 import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '../../utils/theme';
 import { darkColors } from '../../utils/theme/colors';
-import { MEDIA_BACKGROUND, MEDIA_SCRIM } from './mediaColors';
+import { MEDIA_SCRIM } from './mediaColors';
 
 /** Fills its parent and plays `uri` from `startSec`, with controls. */
 export default function VideoPlayback({ uri, startSec, onProgress, onEnd, onError }) {
   const [size, setSize] = useState(null);
   // A new `source` would reload the video.
   const [source] = useState({ uri, startPosition: Math.round(startSec * 1000) });
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setSize({ width: layout.width, height: layout.height });
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View style={styles.frame} onLayout={handleLayout}>
       {size && (
         <LibraryVideoPlayer
           autoplay
           showDuration
           pauseOnPress
+          disableControlsAutoHide
           ignoreSilentSwitch="ignore"
           source={source}
-          style={{ width: size.width, height: size.height }}
-          customStyles={controlStyles}
+          style={size}
+          customStyles={{ ...controlStyles, videoWrapper: [size, styles.videoWrapper] }}
           onProgress={({ currentTime }) => onProgress(currentTime)}
           onEnd={onEnd}
           onError={onError}
@@ -32,7 +35,8 @@ export default function VideoPlayback({ uri, startSec, onProgress, onEnd, onErro
 }
 
 const styles = StyleSheet.create({
-  frame: { ...StyleSheet.absoluteFill, backgroundColor: MEDIA_BACKGROUND },
+  frame: { flex: 1, alignSelf: 'stretch' },
+  videoWrapper: { justifyContent: 'flex-end' },
 });
 
 const controlStyles = {

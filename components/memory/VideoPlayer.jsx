@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../utils/theme';
 import IconButton from '../IconButton';
-import { MEDIA_SCRIM } from './mediaColors';
+import { MEDIA_BACKGROUND, MEDIA_SCRIM } from './mediaColors';
 import MediaRetryButton from './MediaRetryButton';
 import Thumbnail from './Thumbnail';
 import { useExclusivePlayback } from './useExclusivePlayback';
@@ -11,8 +11,11 @@ import VideoPlayback from './VideoPlayback';
 
 const PLAY_BUTTON_SIZE = 68;
 
-/** Fills its parent with a video's poster. It requests the file when the user presses play. */
-export default function VideoPlayer({ memory, posterFit }) {
+/**
+ * Fills its parent with a video's poster, and requests the file when the user presses play. Padding
+ * in `style` insets the playing video and not the poster.
+ */
+export default function VideoPlayer({ memory, posterFit, style }) {
   const { colors } = useTheme();
   const { isPlaying, startPlayback, stopPlayback } = useExclusivePlayback();
   const signedUrl = useSignedUrl(isPlaying ? memory.mediaKey : null);
@@ -53,14 +56,25 @@ export default function VideoPlayer({ memory, posterFit }) {
   }
 
   return (
-    <View style={styles.frame}>
-      <Thumbnail mediaKey={memory.thumbnailKey} url={memory.thumbnailUrl} contentFit={posterFit} />
+    <View style={[styles.frame, style]}>
+      {!(isPlaying && signedUrl.url) && (
+        <Thumbnail
+          mediaKey={memory.thumbnailKey}
+          url={memory.thumbnailUrl}
+          contentFit={posterFit}
+        />
+      )}
       {renderContent()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: MEDIA_BACKGROUND,
+  },
   playButton: { backgroundColor: MEDIA_SCRIM },
 });

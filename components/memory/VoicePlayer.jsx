@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatDuration } from '../../utils/dates';
 import { MIN_TOUCH_SIZE, SPACING } from '../../utils/theme';
 import AppText from '../AppText';
@@ -9,6 +9,8 @@ import SeekArea from './SeekArea';
 import { useExclusivePlayback } from './useExclusivePlayback';
 import { useSignedUrl } from './useSignedUrl';
 import Waveform from './Waveform';
+
+const WINDOW_WIDTH_PER_BAR = 11;
 
 /**
  * Plays a voice `memory`, or a local `uri` with its `samples` and `durationSec`. It requests no URL
@@ -25,6 +27,7 @@ export default function VoicePlayer({
   const signedUrl = useSignedUrl(isPlaying ? memory?.mediaKey : null);
   const [positionSec, setPositionSec] = useState(0);
   const [seekCount, setSeekCount] = useState(0);
+  const barCount = Math.round(useWindowDimensions().width / WINDOW_WIDTH_PER_BAR);
   const sourceUri = uri ?? signedUrl.url;
 
   function seekTo(newPositionSec) {
@@ -59,7 +62,11 @@ export default function VoicePlayer({
           onSeek={seekTo}
           style={[styles.track, styles.seekArea]}
         >
-          <Waveform samples={samples} progress={durationSec ? positionSec / durationSec : 0} />
+          <Waveform
+            barCount={barCount}
+            samples={samples}
+            progress={durationSec ? positionSec / durationSec : 0}
+          />
         </SeekArea>
       )}
       <AppText variant="label" color="textSecondary" style={styles.time}>

@@ -47,7 +47,7 @@ export default function TripCard({ trip, onPress, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', gap: SPACING.sm, padding: 14 },
+  card: { gap: SPACING.sm, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { getErrorCode, getErrorMessage } from '../../utils/api/errors';
 import DeleteDialog from '../album/DeleteDialog';
 import Button from '../Button';
 import DiscardGuard from '../DiscardGuard';
-import Notice from '../Notice';
+import SubmitButton from '../form/SubmitButton';
 import OfflineNotice from '../OfflineNotice';
 import ScreenScrollView from '../ScreenScrollView';
 import TripCountry from './TripCountry';
@@ -54,7 +54,7 @@ export default function TripForm({ country, initialTrip }) {
       } catch (error) {
         const isDeleted = trip && getErrorCode(error) === 'not_found';
         if (isDeleted) setTrip(undefined);
-        setStatus(isDeleted ? DELETED_MESSAGE : getErrorMessage(error));
+        setStatus({ title: isDeleted ? DELETED_MESSAGE : getErrorMessage(error) });
       }
     },
   });
@@ -65,13 +65,7 @@ export default function TripForm({ country, initialTrip }) {
         <TripCountry country={country} />
         <TripFields />
         <OfflineNotice message="What you typed stays here. Save it when you're back online." />
-        {isOnline && formik.status && <Notice title={formik.status} />}
-        <Button
-          label="Save"
-          disabled={!isOnline}
-          isLoading={formik.isSubmitting}
-          onPress={formik.submitForm}
-        />
+        <SubmitButton label="Save" disabled={!isOnline} />
         {trip && (
           <Button
             label="Delete trip"

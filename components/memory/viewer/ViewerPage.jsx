@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../../utils/theme';
 import { useHeaderHeight } from '../../album/FloatingHeader';
-import Landmark from '../../artwork/Landmark';
-import Card from '../../Card';
 import VideoPlayer from '../VideoPlayer';
-import VoicePlayer from '../VoicePlayer';
+import VoiceNote from '../VoiceNote';
 import { FOOTER_HEIGHT } from './ViewerControls';
 import ZoomablePhoto from './ZoomablePhoto';
 
@@ -24,12 +21,7 @@ export default function ViewerPage({ memory, isCurrent, ...zoomProps }) {
       {memory.kind === 'video' ? (
         <VideoPlayer memory={memory} posterFit="contain" />
       ) : (
-        <View style={styles.voice}>
-          <Landmark iso2={memory.iso2} size={LANDMARK_SIZE} />
-          <Card style={styles.voiceCard}>
-            <VoicePlayer memory={memory} />
-          </Card>
-        </View>
+        <VoiceNote memory={memory} landmarkSize={LANDMARK_SIZE} />
       )}
     </View>
   );
@@ -37,6 +29,4 @@ export default function ViewerPage({ memory, isCurrent, ...zoomProps }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center' },
-  voice: { alignItems: 'center', gap: SPACING.xl, padding: SPACING.lg },
-  voiceCard: { alignSelf: 'stretch', padding: SPACING.md, paddingRight: SPACING.lg },
 });
