@@ -40,7 +40,7 @@ export default function DeleteAccountDialog({ partner, onDownload, onClose }) {
       icon: 'trash',
       color: 'accent',
       title: 'Right away',
-      text: 'Your profile, scratches, trips, memories and comments are deleted. You're signed out.',
+      text: "Your profile, scratches, trips, memories and comments are deleted. You're signed out.",
     },
     getPartnerConsequence({ partner, dissolvedCouple, now }),
     {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectCoupleId } from '../../store/account';
 import { sendMutation } from '../../store/api';
 import { toastShown } from '../../store/ui';
 import { useNow } from '../../utils/hooks/useNow';
+import { goToMap } from '../../utils/navigation';
 import ConsequencesDialog from './ConsequencesDialog';
 import { RETENTION_DAYS, getPurgeDate } from './retention';
 
@@ -15,7 +15,7 @@ export default function UnpairDialog({ partner, onDownload, onClose }) {
   async function dissolveCouple() {
     await dispatch(sendMutation('dissolveCouple', { coupleId }));
     onClose();
-    router.navigate('/');
+    goToMap();
     dispatch(toastShown(`You and ${partner.displayName} are no longer paired`));
   }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -37,8 +36,7 @@ function Explanation({ dissolvedCouple }) {
 
   function acknowledgeUnpairing() {
     dispatch(preferencesChanged({ acknowledgedDissolvedAt: dissolvedCouple.dissolvedAt }));
-    if (router.canDismiss()) goToMap();
-    else router.navigate('/');
+    goToMap();
   }
 
   return (
