@@ -16,6 +16,7 @@ const SPARKLE_INTERVAL = 6;
 const SPARKLE_SIZE = 22;
 const SPARKLE_PATH = createSparklePath(SPARKLE_SIZE / 2, SPARKLE_SIZE / 2, SPARKLE_SIZE / 2);
 const COLORS = ['#F2695C', '#FF9447', '#F8BE3F', '#6DBE6B', '#2FC4B2', '#B69CF5', '#F283B0'];
+const FOIL_COLORS = ['#F4F6F9', '#B4BAC4', '#DDE1E7'];
 // A share of the canvas size, as are the positions of the pieces.
 const FALL_DISTANCE = 0.14;
 
@@ -29,12 +30,11 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
     y: distance * Math.sin(angle),
     rotation: isSparkle ? Math.PI : getRandom(-14, 14),
     scale: getRandom(0.7, 1.15),
-    color: COLORS[(index * 3) % COLORS.length],
     isSparkle,
   };
 });
 
-function ConfettiPiece({ piece: { x, y, rotation, scale, color, isSparkle }, size, time }) {
+function ConfettiPiece({ piece: { x, y, rotation, scale, isSparkle }, color, size, time }) {
   const animatedStyle = useAnimatedStyle(() => {
     const remainingTime = 1 - time.get();
     const spread = 1 - remainingTime ** 9;
@@ -61,16 +61,23 @@ function ConfettiPiece({ piece: { x, y, rotation, scale, color, isSparkle }, siz
 }
 
 /** Bursts from the centre of a canvas `size` points wide and comes to rest around it. */
-function Confetti({ size }) {
+function Confetti({ size, isColored }) {
+  const colors = isColored ? COLORS : FOIL_COLORS;
   const time = useSharedValue(0);
   useEffect(() => {
     time.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
   }, [time]);
 
   return (
-    <View testID="confetti" aria-hidden style={styles.confetti}>
+    <View aria-hidden style={styles.confetti}>
       {PIECES.map((piece, index) => (
-        <ConfettiPiece key={index} piece={piece} size={size} time={time} />
+        <ConfettiPiece
+          key={index}
+          piece={piece}
+          color={colors[index % colors.length]}
+          size={size}
+          time={time}
+        />
       ))}
     </View>
   );

@@ -33,7 +33,7 @@ export default function OpenedPager({ country, onStep }) {
       <LightRays size={size} />
       <View key={country.iso2} style={StyleSheet.absoluteFill}>
         <CountryArt country={country} size={size} isColored />
-        <Confetti size={size} />
+        <Confetti size={size} isColored />
         <RevealedLandmark iso2={country.iso2} size={size} isColored />
       </View>
     </>

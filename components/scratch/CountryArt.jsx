@@ -10,7 +10,7 @@ import { LAND_PATTERN_PATH, LAND_PATTERN_SIZE } from '../../utils/scratch/textur
 const BLEED = 16;
 const GLOW_WIDTHS = [30, 15];
 const GRAYSCALE_COLORS = { land: ['#747B8A', '#555C6B'], margin: '#4A5160' };
-const LAGOON_COLOR = '#5CCBDA';
+const LAGOON_COLOR = '#A5E3EE';
 
 function getArtColors(color) {
   const land = [tinycolor(color).lighten(9), tinycolor(color).darken(6)];

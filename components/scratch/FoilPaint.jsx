@@ -1,16 +1,16 @@
 import { LinearGradient, Path, Pattern, Stop } from 'react-native-svg';
-import {
-  FOIL_EMBOSS_SHADE_PATH,
-  FOIL_HIGHLIGHT_PATH,
-  FOIL_PATTERN_SIZE,
-  FOIL_SHADE_PATH,
-} from '../../utils/scratch/textures';
+import { FOIL_PATHS, FOIL_PATTERN_SIZE } from '../../utils/scratch/textures';
 
-const SHADE_COLOR = '#39414F';
+const TEXTURE_STROKES = [
+  { d: FOIL_PATHS.grainShade, stroke: '#39414F', strokeOpacity: 0.09, strokeWidth: 0.4 },
+  { d: FOIL_PATHS.grainHighlight, stroke: '#FFFFFF', strokeOpacity: 0.24, strokeWidth: 0.4 },
+  { d: FOIL_PATHS.embossShade, stroke: '#39414F', strokeOpacity: 0.34, strokeWidth: 1.1 },
+  { d: FOIL_PATHS.embossHighlight, stroke: '#FFFFFF', strokeOpacity: 0.8, strokeWidth: 0.9 },
+];
 const GRADIENT_OFFSETS = [0.08, 0.27, 0.34, 0.47, 0.6, 0.66, 0.78, 0.95];
 // Both themes show the foil on a dark sea, so it has the same colors in both.
 const GRADIENT_COLORS = {
-  top: ['#AEB5C1', '#EEF1F5', '#FFFFFF', '#B7BEC9', '#E6EAEF', '#FAFBFD', '#C2C8D2', '#9FA7B4'],
+  top: ['#A3ABB8', '#DFE3EA', '#FAFBFD', '#A9B1BE', '#D5DAE1', '#F3F5F8', '#B7BEC9', '#98A0AE'],
   bottom: ['#858E9C', '#C9CFD8', '#EBEEF3', '#929AA8', '#BCC3CD', '#DFE3EA', '#9AA2AF', '#767F8E'],
 };
 
@@ -39,21 +39,9 @@ export default function FoilPaint({ id, layer, canvasSize }) {
         width={FOIL_PATTERN_SIZE}
         height={FOIL_PATTERN_SIZE}
       >
-        <Path
-          d={FOIL_SHADE_PATH}
-          fill="none"
-          stroke={SHADE_COLOR}
-          strokeOpacity={0.13}
-          strokeWidth={0.5}
-        />
-        <Path d={FOIL_EMBOSS_SHADE_PATH} fill="none" stroke={SHADE_COLOR} strokeOpacity={0.36} />
-        <Path
-          d={FOIL_HIGHLIGHT_PATH}
-          fill="none"
-          stroke="#FFFFFF"
-          strokeOpacity={0.55}
-          strokeWidth={0.7}
-        />
+        {TEXTURE_STROKES.map((strokeProps, index) => (
+          <Path key={index} fill="none" {...strokeProps} />
+        ))}
       </Pattern>
     </>
   );

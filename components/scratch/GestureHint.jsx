@@ -19,7 +19,7 @@ const DURATION_MS = 2400;
 const CYCLE_COUNT = 3;
 const AMPLITUDE = 30;
 
-/** Shows the rubbing motion once over untouched foil, if the user has not started by then. */
+/** A coin that shows the rubbing motion once over untouched foil, if the user has not started by then. */
 export default function GestureHint({ iso2, size, progress }) {
   const { anchor } = getOutline(iso2);
   const time = useSharedValue(0);
@@ -51,7 +51,7 @@ export default function GestureHint({ iso2, size, progress }) {
     <Animated.View
       style={[styles.hint, { left: getOffset(anchor.x), top: getOffset(anchor.y) }, animatedStyle]}
     >
-      <Icon name="finger-print" size={28} color="onHighlight" />
+      <Icon name="heart" size={22} color="onOcean" />
     </Animated.View>
   );
 }
@@ -64,7 +64,9 @@ const styles = StyleSheet.create({
     borderRadius: SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: '#F8BE3F',
+    backgroundColor: '#E9A520',
+    borderWidth: 5,
+    borderColor: '#FFD466',
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
   },

@@ -35,13 +35,13 @@ export default function ScratchView({ country, scratch, levels }) {
   const [isFoilRemoved, setIsFoilRemoved] = useState(isMineFinished);
   const removeFoil = useCallback(() => setIsFoilRemoved(true), []);
   const hasEnded = isMineFinished && isFoilRemoved;
-  const isCelebrating = hasEnded && isOpen;
+  const isAwaitingOpening = isPartnerFinished && !isOpen;
 
   const renderCanvas = (size) => (
     <>
-      {isCelebrating && <LightRays size={size} />}
+      {hasEnded && isOpen && <LightRays size={size} />}
       <CountryArt country={country} size={size} isColored={isPartnerFinished} />
-      {isCelebrating && <Confetti size={size} />}
+      {hasEnded && !isAwaitingOpening && <Confetti size={size} isColored={isOpen} />}
       {hasEnded ? (
         <RevealedLandmark iso2={iso2} size={size} isColored={isPartnerFinished} />
       ) : (

@@ -13,7 +13,7 @@ export function getEndingText({ country, status, ...syncState }) {
   if (status === 'partnerTurn') {
     return {
       title: 'Your layer is off!',
-      message: `${getNudgeText(syncState)} One more layer and ${country.name} turns to color.`,
+      message: `${getNudgeText(syncState)}\nOne more layer and ${country.name} turns to color.`,
     };
   }
   return {

@@ -9,7 +9,7 @@ export const EDGE_LEVEL = MAX_LEVEL / 2;
 
 // Both are in cells. Levels saturate at FIELD_RANGE on either side of the edge.
 const FIELD_RANGE = 1.25;
-const EDGE_ROUGHNESS = 0.3;
+const EDGE_ROUGHNESS = 0.42;
 const LEVELS_PER_CELL = EDGE_LEVEL / FIELD_RANGE;
 
 /** Returns the row-major levels of untouched foil. */

@@ -1,9 +1,20 @@
 import { GRID_SIZE } from '../countries/outlines';
 
-// Sizes are in cells.
-const REVEALED_SIZE = 34;
+// Sizes and offsets are in cells.
 const COVERED_SIZES = [28, 26, 24, 22, 20, 18, 16, 14, 12, 10];
 const MIN_COVERAGE = 0.92;
+const REVEALED_SIZE = 34;
+
+// On a narrow country the revealed landmark moves aside, or it would hide most of the land.
+const MAX_NARROW_SIZE = 16;
+const NARROW_REVEALED_SIZE = 30;
+const MAX_HIDDEN_SHARE = 0.2;
+const OFFSETS = [0, 5, -5, 10, -10, 15, -15, 20, -20];
+const OFFSETS_BY_DISTANCE = OFFSETS.flatMap((y) => OFFSETS.map((x) => ({ x, y }))).sort(
+  (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+);
+
+const squaresCache = new WeakMap();
 
 function getSquare(center, size) {
   const getOffset = (position) =>
@@ -11,31 +22,50 @@ function getSquare(center, size) {
   return { left: getOffset(center.x), top: getOffset(center.y), size };
 }
 
-function getCoverage(mask, { left, top, size }) {
-  let coveredCellCount = 0;
+function countMaskCells(mask, { left, top, size }) {
+  let cellCount = 0;
   for (let row = top; row < top + size; row += 1) {
     for (let column = left; column < left + size; column += 1) {
-      coveredCellCount += mask[row * GRID_SIZE + column];
+      cellCount += mask[row * GRID_SIZE + column];
     }
   }
-  return coveredCellCount / (size * size);
+  return cellCount;
+}
+
+function findCoveredSquare({ mask, anchor }) {
+  const squares = COVERED_SIZES.map((size) => getSquare(anchor, size));
+  const isCovered = (square) => countMaskCells(mask, square) >= MIN_COVERAGE * square.size ** 2;
+  return squares.find(isCovered) ?? squares.at(-1);
+}
+
+function findAdjacentSquare({ mask, anchor, cellCount }) {
+  const squares = OFFSETS_BY_DISTANCE.map(({ x, y }) =>
+    getSquare({ x: anchor.x + x, y: anchor.y + y }, NARROW_REVEALED_SIZE),
+  );
+  const hidesLittle = (square) => countMaskCells(mask, square) <= MAX_HIDDEN_SHARE * cellCount;
+  return squares.find(hidesLittle) ?? squares[0];
+}
+
+function findSquares(outline) {
+  const covered = findCoveredSquare(outline);
+  const isNarrow = covered.size <= MAX_NARROW_SIZE;
+  return [
+    covered,
+    isNarrow ? findAdjacentSquare(outline) : getSquare(outline.anchor, REVEALED_SIZE),
+  ];
 }
 
 /**
  * Returns the landmark's `{ left, top, size }` in whole points: `covered` is the largest square
  * that the foil hides almost entirely, and `revealed` is the one that it grows to afterwards.
  */
-export function getLandmarkFrames({ mask, anchor }, canvasSize) {
+export function getLandmarkFrames(outline, canvasSize) {
+  if (!squaresCache.has(outline)) squaresCache.set(outline, findSquares(outline));
   const toPoints = (cells) => Math.round((cells * canvasSize) / GRID_SIZE);
-  const toFrame = ({ left, top, size }) => ({
+  const [covered, revealed] = squaresCache.get(outline).map(({ left, top, size }) => ({
     left: toPoints(left),
     top: toPoints(top),
     size: toPoints(size),
-  });
-  const squares = COVERED_SIZES.map((size) => getSquare(anchor, size));
-  const covered = squares.find((square) => getCoverage(mask, square) >= MIN_COVERAGE);
-  return {
-    covered: toFrame(covered ?? squares.at(-1)),
-    revealed: toFrame(getSquare(anchor, REVEALED_SIZE)),
-  };
+  }));
+  return { covered, revealed };
 }

@@ -4,7 +4,7 @@ import { createRandomGenerator } from './random';
 export const FOIL_PATTERN_SIZE = 64;
 export const LAND_PATTERN_SIZE = 44;
 
-const GRAIN_LINE_COUNT = 70;
+const GRAIN_LINE_COUNT = 30;
 const RING_RADIUS = 5;
 const RING_SPACING = 6.5;
 const RING_PAIR_CENTERS = [
@@ -12,14 +12,12 @@ const RING_PAIR_CENTERS = [
   { x: 48, y: 48 },
 ];
 
-// Short diagonal lines, like brushed metal. None crosses the pattern's edge.
+// Parallel lines at irregular distances, like brushed metal. Each one continues in the next repeat.
 function createGrainPath(seed) {
   const getRandom = createRandomGenerator(seed);
   return Array.from({ length: GRAIN_LINE_COUNT }, () => {
-    const length = Math.round(getRandom(1, 7));
-    const x = getRandom(0, FOIL_PATTERN_SIZE - length).toFixed(1);
-    const y = getRandom(length, FOIL_PATTERN_SIZE).toFixed(1);
-    return `M${x} ${y}l${length} ${-length}`;
+    const offset = Math.round(getRandom(0, FOIL_PATTERN_SIZE) * 10) / 10;
+    return `M0 ${offset}L${offset} 0M${offset} ${FOIL_PATTERN_SIZE}L${FOIL_PATTERN_SIZE} ${offset}`;
   }).join('');
 }
 
@@ -43,9 +41,12 @@ export function createSparklePath(x, y, radius) {
   return `M${top}${[...tips, top].map((tip) => `Q${x} ${y} ${tip}`).join('')}Z`;
 }
 
-export const FOIL_HIGHLIGHT_PATH = createGrainPath(1) + createEmbossPath(-0.45);
-export const FOIL_SHADE_PATH = createGrainPath(2);
-export const FOIL_EMBOSS_SHADE_PATH = createEmbossPath(0.45);
+export const FOIL_PATHS = {
+  grainHighlight: createGrainPath(1),
+  grainShade: createGrainPath(2),
+  embossHighlight: createEmbossPath(-0.5),
+  embossShade: createEmbossPath(0.4),
+};
 
 export const LAND_PATTERN_PATH = [
   createSparklePath(11, 11, 5.5),
