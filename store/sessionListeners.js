@@ -1,17 +1,23 @@
 import { isRejectedWithValue } from '@reduxjs/toolkit';
 import { getErrorCode } from '../utils/api/errors';
-import { selectCoupleId, selectUser } from './account';
+import { selectCoupleId, selectIsPaired, selectUser } from './account';
 import { api } from './api';
 import { cacheCleared, getOwnerKey, ownedDataDiscarded, sessionEnded } from './lifecycle';
 import { pairingRequested } from './ui';
 
-function handleRequestError({ payload: error }, { dispatch }) {
+const ACCOUNT_REFETCH_TIMEOUT_MS = 15_000;
+
+async function handleRequestError({ payload: error }, { dispatch, condition }) {
   const errorCode = getErrorCode(error);
   if (error.status === 401) dispatch(sessionEnded());
-  if (errorCode === 'couple_required') dispatch(pairingRequested());
   if (errorCode === 'couple_required' || errorCode === 'couple_mismatch') {
     dispatch(api.util.invalidateTags(['me']));
   }
+  if (errorCode !== 'couple_required') return;
+
+  // Pairing closes itself while the stored account still has a partner.
+  const isUnpaired = (_action, state) => !selectIsPaired(state);
+  if (await condition(isUnpaired, ACCOUNT_REFETCH_TIMEOUT_MS)) dispatch(pairingRequested());
 }
 
 function getEndedCoupleId(state, previousState) {
