@@ -13,8 +13,8 @@ import { SPACING } from '../utils/theme';
 const PAGES = [
   {
     illustration: 'introScratch',
-    title: "Scratch off where you've been",
-    message: 'Every country lies under foil. Rub it away with your finger.',
+    title: 'Scratch off the world',
+    message: 'Every country lies under foil. Rub it away wherever you have been together.',
   },
   {
     illustration: 'introWait',

@@ -15,7 +15,7 @@ export default function SignInScreen() {
   if (isPasscodeSent) {
     return (
       <OnboardingLayout
-        title="Check your e-mail"
+        title="Check your inbox"
         message={`We sent a passcode to ${email}. It works for 10 minutes.`}
       >
         <PasscodeForm email={email} onChangeEmail={() => setIsPasscodeSent(false)} />

@@ -11,7 +11,7 @@ export default function Avatar({ person, color, size = 32, hasBorder = false, st
     width: size,
     height: size,
     borderRadius: size / 2,
-    borderWidth: hasBorder ? 2 : 0,
+    borderWidth: hasBorder ? Math.max(2, size / 24) : 0,
     backgroundColor: colors[color],
   };
   const initialStyle = { fontFamily: FONTS.black, fontSize: size * 0.42, lineHeight: size * 0.56 };
@@ -23,7 +23,7 @@ export default function Avatar({ person, color, size = 32, hasBorder = false, st
       </AppText>
       {person?.avatarUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri: person.avatarUrl, cacheKey: person.avatarKey }}
           style={StyleSheet.absoluteFill}
         />

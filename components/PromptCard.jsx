@@ -4,9 +4,9 @@ import AppText from './AppText';
 import Card from './Card';
 
 /** A floating card of one title and one detail line, between two elements. */
-export default function PromptCard({ leading, title, detail, trailing, ...cardProps }) {
+export default function PromptCard({ leading, title, detail, trailing, style, ...cardProps }) {
   return (
-    <Card isFloating style={styles.card} {...cardProps}>
+    <Card isFloating style={[styles.card, style]} {...cardProps}>
       {leading}
       <View style={styles.text}>
         <AppText

@@ -52,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.large,
     borderCurve: 'continuous',
     backgroundColor: colors.background,
+    boxShadow: `0px -1px 0px ${colors.outline}`,
   },
   content: { gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.sm },
   handle: {

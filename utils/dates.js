@@ -30,9 +30,9 @@ export function formatTimeAgo(timestamp, now = Date.now()) {
   return dayjs(now).diff(timestamp, 'minute') < 1 ? 'just now' : dayjs(timestamp).from(now);
 }
 
-/** "47 h 58 min", rounded up to the minute. */
+/** "47 h 58 min", to the nearest minute and never "0 min". */
 export function formatTimeLeft(timestamp, now) {
-  const minuteCount = Math.ceil(dayjs(timestamp).diff(now, 'minute', true));
+  const minuteCount = Math.max(1, Math.round(dayjs(timestamp).diff(now, 'minute', true)));
   const hourCount = Math.floor(minuteCount / 60);
   return hourCount > 0 ? `${hourCount} h ${minuteCount % 60} min` : `${minuteCount} min`;
 }

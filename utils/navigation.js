@@ -7,5 +7,7 @@ export function goBack() {
 }
 
 export function goToMap() {
-  router.dismissTo('/');
+  // The tab navigator ignores `dismissTo` when no screen lies above it.
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPartner, selectPartnerName } from '../../store/account';
 import { selectCountryProgress } from '../../store/countryProgress';
@@ -9,8 +10,11 @@ import Avatar from '../Avatar';
 import Button from '../Button';
 import PromptCard from '../PromptCard';
 
+const MIN_WIDTH_FOR_AVATAR = 360;
+
 export default function YourTurnCard({ iso2, waitingCount }) {
   const now = useNow();
+  const hasRoomForAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   const partner = useSelector(selectPartner);
   const partnerName = useSelector(selectPartnerName);
   const { partnerFinishedAt } = useSelector((state) => selectCountryProgress(state, iso2));
@@ -18,7 +22,7 @@ export default function YourTurnCard({ iso2, waitingCount }) {
 
   return (
     <PromptCard
-      leading={<Avatar person={partner} color="partner" size={40} />}
+      leading={hasRoomForAvatar && <Avatar person={partner} color="partner" size={40} />}
       title={`Your turn: ${name}`}
       detail={
         waitingCount > 1

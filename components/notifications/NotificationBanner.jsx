@@ -1,13 +1,13 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectPartner, selectPartnerName } from '../../store/account';
 import { bannerDismissed, selectBannerEntries } from '../../store/notifications';
 import { useOpenRoute } from '../../utils/hooks/useOpenRoute';
 import { getNextBanner } from '../../utils/notificationBanner';
-import { MIN_TOUCH_SIZE, SPACING } from '../../utils/theme';
+import { MIN_TOUCH_SIZE, SPACING, createThemedStyles } from '../../utils/theme';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
 import PromptCard from '../PromptCard';
@@ -21,6 +21,7 @@ function isNewsOnScreen({ types, href }, pathname) {
 }
 
 export default function NotificationBanner() {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const openRoute = useOpenRoute();
   const pathname = usePathname();
@@ -54,6 +55,7 @@ export default function NotificationBanner() {
         detail={banner.detail}
         trailing={<View style={styles.dismissSpace} />}
         onPress={openBanner}
+        style={styles.card}
       />
       <IconButton icon="close" label="Dismiss" onPress={dismissBanner} style={styles.dismiss} />
     </Animated.View>
@@ -61,8 +63,9 @@ export default function NotificationBanner() {
 }
 
 // The dismiss button lies over the card, since a screen reader cannot reach a nested button.
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderWidth: 2, borderColor: colors.highlight },
   banner: { justifyContent: 'center' },
   dismissSpace: { width: MIN_TOUCH_SIZE - SPACING.sm },
   dismiss: { position: 'absolute', right: SPACING.md },
-});
+}));

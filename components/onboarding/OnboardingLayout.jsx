@@ -5,6 +5,7 @@ import { RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
 import AppText from '../AppText';
 import LightStatusBar from '../LightStatusBar';
 import StaticMap from '../map/StaticMap';
+import StatusBarScrim from '../map/StatusBarScrim';
 
 const SAMPLE_OPEN_ISO2S = ['GB', 'NL', 'FR', 'IT', 'GR', 'MA', 'EG'];
 const PANEL_HEIGHT = 400;
@@ -15,34 +16,37 @@ const KEYBOARD_OFFSET = 100;
 export default function OnboardingLayout({ title, message, children }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const mapHeight = Math.round(
     Math.max(MIN_MAP_HEIGHT, height - PANEL_HEIGHT - bottom + RADIUS.large),
   );
 
   return (
-    <KeyboardAwareScrollView
-      bounces={false}
-      bottomOffset={KEYBOARD_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      style={styles.screen}
-      contentContainerStyle={styles.content}
-    >
-      <LightStatusBar />
-      <StaticMap
-        region="europe"
-        width={Math.ceil(width)}
-        height={mapHeight}
-        openIso2s={SAMPLE_OPEN_ISO2S}
-      />
-      <View style={[styles.panel, { paddingBottom: bottom + SPACING.lg }]}>
-        <View style={styles.heading}>
-          <AppText variant="display">{title}</AppText>
-          <AppText color="textSecondary">{message}</AppText>
+    <>
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        style={styles.screen}
+        contentContainerStyle={styles.content}
+      >
+        <LightStatusBar />
+        <StaticMap
+          region="europe"
+          width={Math.ceil(width)}
+          height={mapHeight}
+          openIso2s={SAMPLE_OPEN_ISO2S}
+        />
+        <View style={[styles.panel, { paddingBottom: bottom + SPACING.lg }]}>
+          <View style={styles.heading}>
+            <AppText variant="display">{title}</AppText>
+            <AppText color="textSecondary">{message}</AppText>
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
-    </KeyboardAwareScrollView>
+      </KeyboardAwareScrollView>
+      <StatusBarScrim height={top * 2} />
+    </>
   );
 }
 
