@@ -60,6 +60,13 @@ describe('voice recorder', () => {
     expect([...services.pendingFiles.paths]).toEqual([expect.stringMatching(/\.m4a$/)]);
   });
 
+  test('stops when another screen covers the recorder', async () => {
+    await recordFor(2000);
+    act(() => router.push('/about'));
+    await advanceApp();
+    expect(services.pendingFiles.paths.size).toBe(1);
+  });
+
   test('asks before deleting a note', async () => {
     await recordFor(2000);
     await pressControl('Stop recording');

@@ -18,6 +18,7 @@ export default function DraftMedia({ target, country, items, importCount, onOpen
   const [isPicking, setIsPicking] = useState(false);
   const [rejections, setRejections] = useState([]);
   const { ownerKey } = target;
+  const isEmpty = items.length + importCount === 0;
   const unsavedItems = items.filter((item) => item.isLibrarySaveRefused);
 
   async function pickMedia() {
@@ -29,21 +30,18 @@ export default function DraftMedia({ target, country, items, importCount, onOpen
 
   return (
     <>
-      {rejections.map(({ name, reason }, index) => (
-        <Notice key={index} title={`${name} wasn't added`} message={reason} />
-      ))}
-      {items.length + importCount === 0 ? (
-        <EmptyDraft country={country} />
-      ) : (
-        <DraftItems ownerKey={ownerKey} items={items} importCount={importCount} />
-      )}
+      {isEmpty && rejections.length === 0 && <EmptyDraft country={country} />}
       <SourceButtons
         isPicking={isPicking}
         onPick={pickMedia}
         onOpenCamera={() => onOpenView('camera')}
         onOpenRecorder={() => onOpenView('recorder')}
       />
+      {rejections.map(({ name, reason }, index) => (
+        <Notice key={index} title={`${name} wasn't added`} message={reason} />
+      ))}
       {unsavedItems.length > 0 && <LibraryAccessNotice ownerKey={ownerKey} items={unsavedItems} />}
+      {!isEmpty && <DraftItems ownerKey={ownerKey} items={items} importCount={importCount} />}
     </>
   );
 }

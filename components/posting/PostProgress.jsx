@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,12 +20,13 @@ function goToAlbum(iso2) {
 /** The uploads of one country. It gives way to that country's album when none is left. */
 export default function PostProgress({ country: { iso2, name } }) {
   const items = useSelector((state) => selectSubmittedItems(state, iso2));
+  const isFocused = useIsFocused();
   const isFinished = items.length === 0;
   const isStalled = !isFinished && items.every(({ failure }) => failure);
 
   useEffect(() => {
-    if (isFinished) goToAlbum(iso2);
-  }, [isFinished, iso2]);
+    if (isFinished && isFocused) goToAlbum(iso2);
+  }, [isFinished, isFocused, iso2]);
 
   return (
     <Screen>
@@ -39,7 +40,7 @@ export default function PostProgress({ country: { iso2, name } }) {
           <AppText color="textSecondary" align="center">
             {isStalled
               ? "Nothing is lost. It's all still on your phone."
-              : 'This goes on if you leave.'}
+              : 'You can leave while it uploads.'}
           </AppText>
         </View>
         <OfflineNotice message="Uploading continues when you're back online." />

@@ -18,6 +18,9 @@ const UNREADABLE_REASON = "It couldn't be read, or your phone's storage is full.
 function storeSource({ ownerKey, iso2 }, source) {
   return async (dispatch, getState, { services }) => {
     const { pendingFiles } = services;
+    const isDiscarded = () => !selectOwnedData(getState(), ownerKey);
+    if (isDiscarded()) return null;
+
     const id = randomUUID();
     const { uri, thumbnailUri, ...metadata } = await prepareFiles(source, services);
     const mediaPath = getMediaPath(ownerKey, id, metadata.contentType);
@@ -25,7 +28,7 @@ function storeSource({ ownerKey, iso2 }, source) {
     if (thumbnailPath) await pendingFiles.storeFile(thumbnailUri, thumbnailPath);
     await pendingFiles.storeFile(uri, mediaPath);
 
-    if (!selectOwnedData(getState(), ownerKey)) {
+    if (isDiscarded()) {
       await pendingFiles.deleteDirectory(getItemDirectory(ownerKey, id));
       return null;
     }

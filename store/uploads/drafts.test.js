@@ -116,6 +116,13 @@ describe('adding a capture', () => {
     expect(selectToast(store.getState()).message).toMatch(/couldn't be added/);
   });
 
+  test('saves a video to the library when the couple ended while it was recorded', async () => {
+    store.dispatch(ownedDataDiscarded(OWNER_KEY));
+    await store.dispatch(addCapture(TARGET, VIDEO_SOURCE));
+    expect(services.pendingFiles.storeFile).not.toHaveBeenCalled();
+    expect(services.mediaLibrary.saveToLibrary).toHaveBeenCalledWith(VIDEO_SOURCE.uri);
+  });
+
   test('keeps the draft across a restart', async () => {
     await store.dispatch(addCapture(TARGET, VOICE_CAPTURE));
     await advanceTime();

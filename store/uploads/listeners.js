@@ -19,6 +19,14 @@ function selectNextItem(state) {
   return canUpload ? selectItems(state).find(({ status }) => status === 'queued') : undefined;
 }
 
+function describeFailure(error) {
+  const isTransient = isTransientError(error);
+  return {
+    isTransient,
+    message: isTransient ? "The upload didn't finish" : getErrorMessage(error),
+  };
+}
+
 /** Resolves to whether the item `id` became a memory. */
 async function processItem(id, { dispatch, getState }, startListening) {
   const ownerKey = selectOwnerKey(getState());
@@ -37,7 +45,7 @@ async function processItem(id, { dispatch, getState }, startListening) {
     dispatch(itemRemoved({ ownerKey, id }));
     return !wasCancelled;
   } catch (error) {
-    const failure = { message: getErrorMessage(error), isTransient: isTransientError(error) };
+    const failure = describeFailure(error);
     if (!controller.signal.aborted) dispatch(itemFailed({ ownerKey, id, failure }));
     return false;
   } finally {

@@ -1,21 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { MAX_CAPTURE_DURATION_SEC } from '../../../utils/posting/limits';
 
 const TIMER_INTERVAL_MS = 250;
 
-function getElapsedSec(startTime) {
-  return Math.min((Date.now() - startTime) / 1000, MAX_CAPTURE_DURATION_SEC);
+function getElapsedSec(startTime, endTime) {
+  return Math.min((endTime - startTime) / 1000, MAX_CAPTURE_DURATION_SEC);
 }
 
 /** Drives the CameraPreview in `cameraRef`. `phase` is 'idle', 'busy' or 'recording'. */
 export function useCameraCapture({ cameraRef, onCaptured, onError }) {
   const [phase, setPhase] = useState('idle');
   const [durationSec, setDurationSec] = useState(0);
+  // A recording that is stopped in the background may resolve only when the user returns.
+  const stopTimeRef = useRef(null);
 
   useEffect(() => {
     if (phase !== 'recording') return undefined;
     const startTime = Date.now();
-    const updateTimer = () => setDurationSec(getElapsedSec(startTime));
+    const updateTimer = () => setDurationSec(getElapsedSec(startTime, Date.now()));
     const intervalId = setInterval(updateTimer, TIMER_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [phase]);
@@ -32,12 +34,14 @@ export function useCameraCapture({ cameraRef, onCaptured, onError }) {
 
   async function recordVideo() {
     const startTime = Date.now();
+    stopTimeRef.current = null;
     setPhase('recording');
     try {
       const file = await cameraRef.current.recordVideo({
         maxDurationSec: MAX_CAPTURE_DURATION_SEC,
       });
-      onCaptured({ ...file, kind: 'video', durationSec: getElapsedSec(startTime) });
+      const recordedSec = getElapsedSec(startTime, stopTimeRef.current ?? Date.now());
+      onCaptured({ ...file, kind: 'video', durationSec: recordedSec });
     } catch {
       onError("The video couldn't be recorded. Try again.");
     }
@@ -45,6 +49,10 @@ export function useCameraCapture({ cameraRef, onCaptured, onError }) {
     setDurationSec(0);
   }
 
-  const stopRecording = () => cameraRef.current.stopRecording();
+  function stopRecording() {
+    stopTimeRef.current = Date.now();
+    cameraRef.current.stopRecording();
+  }
+
   return { phase, durationSec, takePhoto, recordVideo, stopRecording };
 }

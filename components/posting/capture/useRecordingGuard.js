@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
@@ -9,12 +10,13 @@ import { selectIsForeground } from '../../../store/device';
  */
 export function useRecordingGuard({ phase, onStop, onClose }) {
   const isForeground = useSelector(selectIsForeground);
+  const isVisible = useIsFocused() && isForeground;
   const stopRecording = useEffectEvent(onStop);
 
   // The system may end an app in the background, and an unfinished file cannot be played.
   useEffect(() => {
-    if (phase === 'recording' && !isForeground) stopRecording();
-  }, [phase, isForeground]);
+    if (phase === 'recording' && !isVisible) stopRecording();
+  }, [phase, isVisible]);
 
   function stopOrClose() {
     if (phase === 'recording') onStop();
