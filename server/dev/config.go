@@ -17,6 +17,8 @@ import (
 const (
 	loopbackName    = "localhost"
 	loopbackAddress = "127.0.0.1"
+	// storagePortOffset steps over 8081, the default port of Metro.
+	storagePortOffset = 10
 )
 
 type devSettings struct {
@@ -37,7 +39,7 @@ func loadConfig() (config, error) {
 	if err != nil {
 		return config{}, err
 	}
-	settings.StoragePort = cmp.Or(settings.StoragePort, settings.Port+1)
+	settings.StoragePort = cmp.Or(settings.StoragePort, settings.Port+storagePortOffset)
 
 	environment := map[string]string{
 		"DATABASE_URL": "postgres:///twofoil_dev",
