@@ -48,8 +48,9 @@ type App struct {
 	Jobs     map[string]jobs.Job
 	Registry *prometheus.Registry
 
-	broker *realtime.Broker
-	logger *slog.Logger
+	redisOptions redis.Options
+	broker       *realtime.Broker
+	logger       *slog.Logger
 }
 
 // New connects to PostgreSQL and migrates it. Redis, the storage and SMTP may be down at this time.
@@ -72,11 +73,12 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 	database.SetConnMaxLifetime(connectionMaxLifetime)
 
 	app := &App{
-		Database: database,
-		Redis:    redis.NewClient(redisOptions),
-		Hub:      realtime.NewHub(config.SocketsPerUser),
-		Registry: prometheus.NewRegistry(),
-		logger:   dependencies.Logger,
+		Database:     database,
+		Redis:        redis.NewClient(redisOptions),
+		Hub:          realtime.NewHub(config.SocketsPerUser),
+		Registry:     prometheus.NewRegistry(),
+		redisOptions: *redisOptions,
+		logger:       dependencies.Logger,
 	}
 	app.broker = realtime.NewBroker(app.Redis, app.Hub, app.logger)
 	app.registerCollectors()

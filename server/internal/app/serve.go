@@ -35,7 +35,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.ServeAPI(ctx, listener) })
 	group.Go(func() error {
-		return jobs.Worker{Redis: a.Redis, QueueName: jobQueueName, Jobs: a.Jobs, Logger: a.logger, Registerer: a.Registry}.Run(ctx)
+		return jobs.Worker{RedisOptions: a.redisOptions, QueueName: jobQueueName, Jobs: a.Jobs, Logger: a.logger, Registerer: a.Registry}.Run(ctx)
 	})
 	return group.Wait()
 }

@@ -13,18 +13,18 @@ import (
 
 // Worker schedules jobs on an asynq queue and runs them.
 type Worker struct {
-	Redis      *redis.Client
-	QueueName  string
-	Jobs       map[string]Job
-	Logger     *slog.Logger
-	Registerer prometheus.Registerer
+	RedisOptions redis.Options
+	QueueName    string
+	Jobs         map[string]Job
+	Logger       *slog.Logger
+	Registerer   prometheus.Registerer
 }
 
 // Run works until ctx ends, and then waits briefly for running jobs.
 func (w Worker) Run(ctx context.Context) error {
-	logger := asynqLogger{w.Logger}
-	scheduler := asynq.NewSchedulerFromRedisClient(w.Redis, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
-	server := asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
+	logger, connector := asynqLogger{w.Logger}, redisConnector(w.RedisOptions)
+	scheduler := asynq.NewScheduler(connector, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
+	server := asynq.NewServer(connector, asynq.Config{
 		Concurrency: len(w.Jobs),
 		Queues:      map[string]int{w.QueueName: 1},
 		Logger:      logger,
@@ -67,6 +67,13 @@ func (w Worker) newHandler(job Job, runCounter *prometheus.CounterVec) asynq.Han
 		runCounter.WithLabelValues(task.Type(), result).Inc()
 		return err
 	}
+}
+
+// redisConnector gives asynq clients of its own, because its scheduler closes the one it has.
+type redisConnector redis.Options
+
+func (c redisConnector) MakeRedisClient() any {
+	return redis.NewClient(new(redis.Options(c)))
 }
 
 type asynqLogger struct{ logger *slog.Logger }

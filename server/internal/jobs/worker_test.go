@@ -33,11 +33,11 @@ func TestWorkerKeepsRunningJobOnScheduleAfterFailure(t *testing.T) {
 		return errors.New("storage is down")
 	}}
 	worker := jobs.Worker{
-		Redis:      client,
-		QueueName:  queueName,
-		Jobs:       map[string]jobs.Job{"failing_job": failingJob},
-		Logger:     slog.New(slog.DiscardHandler),
-		Registerer: prometheus.NewRegistry(),
+		RedisOptions: *options,
+		QueueName:    queueName,
+		Jobs:         map[string]jobs.Job{"failing_job": failingJob},
+		Logger:       slog.New(slog.DiscardHandler),
+		Registerer:   prometheus.NewRegistry(),
 	}
 	ctx, cancel := context.WithCancel(t.Context())
 	result := make(chan error)
