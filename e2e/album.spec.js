@@ -2,7 +2,6 @@ import { API_URL } from './support/environment';
 import { expect, getButton, getText } from './support/fixtures';
 import {
   THUMBNAIL_SIZE,
-  expireFirstUrl,
   getTab,
   postPhoto,
   postTrip,
@@ -16,6 +15,8 @@ import {
 const ALBUM_PATH = '/countries/IT/album';
 const PAGE_SIZE = 60;
 const MAX_PAGE_COUNT = 4;
+const SCROLL_STEP = 300;
+const OLDEST_LABEL = 'Photo by Alex: 1';
 
 const countListRequests = (urls) => urls.filter(({ pathname }) => pathname === '/memories').length;
 
@@ -28,18 +29,25 @@ async function postNumberedPhotos(account, photoCount) {
   return photos;
 }
 
-/** Scrolls the country album in steps of `offset` until photo `number` is mounted, and centers it. */
-async function scrollToPhoto(page, number, offset) {
-  const tile = page.getByLabel(`Photo by Alex: ${number}`, { exact: true });
-  while ((await tile.count()) === 0) {
-    await page.getByTestId('country-album').evaluate(async (list, top) => {
-      list.scrollBy({ top });
-      // The first frame delivers the scroll event, and the second follows the list's render.
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    }, offset);
-  }
-  await tile.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+/** Scrolls the country album by `step` until it shows `label`. Resolves to all labels on the way. */
+function scrollToTile(page, label, step) {
+  return page.getByTestId('country-album').evaluate(
+    async (list, { label, step }) => {
+      const tilesByLabel = new Map();
+      while (!tilesByLabel.has(label)) {
+        // The first frame delivers the scroll event, and the second follows the list's render.
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+        for (const tile of list.querySelectorAll('[aria-label^="Photo by"]')) {
+          tilesByLabel.set(tile.ariaLabel, tile);
+        }
+        list.scrollBy({ top: step });
+      }
+      tilesByLabel.get(label).scrollIntoView({ block: 'center' });
+      return [...tilesByLabel.keys()];
+    },
+    { label, step },
+  );
 }
 
 test("the partner's post, edit and deletion appear live", async ({ couple, openPhone }) => {
@@ -86,7 +94,7 @@ test('a list makes one request per page and loads only thumbnails', async ({
 
   const urls = recordRequestUrls(page);
   await getButton(page, /^Italy/).click();
-  await scrollToPhoto(page, 1, 600);
+  await scrollToTile(page, OLDEST_LABEL, SCROLL_STEP);
 
   const apiPaths = urls.filter(({ origin }) => origin === API_URL).map(({ pathname }) => pathname);
   expect(apiPaths.sort()).toEqual(['/memories', '/memories', '/memories', '/trips']);
@@ -97,12 +105,13 @@ test('a list makes one request per page and loads only thumbnails', async ({
 
 test.describe('deep in a long album', () => {
   const PHOTO_COUNT = 6 * PAGE_SIZE;
+  test.slow();
 
   async function openAtLastPhoto(alex, openPhone) {
     const [oldestPhoto] = await postNumberedPhotos(alex, PHOTO_COUNT);
     const page = await openPhone(alex, { path: ALBUM_PATH });
-    await scrollToPhoto(page, 1, 600);
-    return { page, oldestPhoto };
+    const labels = await scrollToTile(page, OLDEST_LABEL, SCROLL_STEP);
+    return { page, oldestPhoto, labels };
   }
 
   test('a live edit refetches a few pages and keeps the position', async ({
@@ -118,26 +127,29 @@ test.describe('deep in a long album', () => {
     expect(countListRequests(urls)).toBe(MAX_PAGE_COUNT);
   });
 
-  test('scrolling back after a post skips no memory', async ({ couple, openPhone }) => {
-    const { page } = await openAtLastPhoto(couple.alex, openPhone);
-    await postPhoto(couple.sam);
+  test('scrolling skips no memory, down or back up after a post', async ({ couple, openPhone }) => {
+    const { page, labels } = await openAtLastPhoto(couple.alex, openPhone);
+    expect(labels).toHaveLength(PHOTO_COUNT);
 
-    // The post pushes this photo off the end of the first page.
-    await scrollToPhoto(page, PHOTO_COUNT - PAGE_SIZE + 1, -500);
-    await scrollToPhoto(page, PHOTO_COUNT, -500);
-    await expect(getButton(page, 'Photo by Sam')).toBeInViewport();
+    await postPhoto(couple.sam);
+    expect(await scrollToTile(page, 'Photo by Sam', -SCROLL_STEP)).toHaveLength(PHOTO_COUNT + 1);
   });
 });
 
 test('a thumbnail whose URL has expired loads from a new one', async ({ couple, openPhone }) => {
-  const page = await openPhone(couple.alex);
-  const { thumbnailKey } = await postPhoto(couple.alex);
-  await expireFirstUrl(page, thumbnailKey);
+  const page = await openPhone(couple.alex, { path: ALBUM_PATH });
+  await expect(getText(page, 'No memories yet')).toBeVisible();
+  const expiredUrl = `${API_URL}/expired-thumbnail`;
+  await page.route(expiredUrl, (route) => route.fulfill({ status: 403 }));
+  await page.route(`${API_URL}/memories?*`, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.memories.forEach((memory) => (memory.thumbnailUrl = expiredUrl));
+    await route.fulfill({ response, json });
+  });
 
-  const urls = recordRequestUrls(page);
-  await page.goto(ALBUM_PATH);
+  await postPhoto(couple.sam);
   await waitForImage(page, THUMBNAIL_SIZE);
-  expect(urls.map(({ pathname }) => pathname)).toContain(`/media/${thumbnailKey}`);
 });
 
 test('starting a voice note pauses the one that was playing', async ({ couple, openPhone }) => {

@@ -22,7 +22,7 @@ async function startList() {
     store,
     getRequestCount: () => server.getRequests('GET /memories').length,
     getLoadedIds: () =>
-      flattenPages(listMemoryPages.select(FILTER)(store.getState()).data.pages).map(({ id }) => id),
+      flattenPages(listMemoryPages.select(FILTER)(store.getState()).data).map(({ id }) => id),
     async loadPages(direction, pageCount = 1) {
       for (let index = 0; index < pageCount; index += 1) {
         store.dispatch(fetchAdjacentPage(FILTER, direction));

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { MAX_PAGE_COUNT, albumApi, fetchAdjacentPage, trimPages } from '../../store/album';
-import { flattenPages } from '../../utils/album/pages';
+import { flattenPages, hasPageGap } from '../../utils/album/pages';
 
 /** The pages around the reader's position in the list of `filter`: `{ iso2 }`, or `{}` for all. */
 export function useMemoryPages(filter) {
   const dispatch = useDispatch();
   const query = albumApi.useListMemoryPagesInfiniteQuery(filter);
-  const pages = query.currentData?.pages;
-  const memories = useMemo(() => flattenPages(pages ?? []), [pages]);
+  const data = query.currentData;
+  const memories = useMemo(() => (data ? flattenPages(data) : []), [data]);
   const directionRef = useRef(null);
 
   function loadPage(direction) {
@@ -23,8 +23,8 @@ export function useMemoryPages(filter) {
     directionRef.current = null;
   });
   useEffect(() => {
-    if (pages?.length > MAX_PAGE_COUNT) trimFarPages();
-  }, [pages]);
+    if (data?.pages.length > MAX_PAGE_COUNT) trimFarPages();
+  }, [data]);
 
   function retryRequest() {
     if (query.isFetchNextPageError) loadPage('forward');
@@ -34,9 +34,9 @@ export function useMemoryPages(filter) {
 
   return {
     memories,
-    isLoaded: Boolean(pages),
+    isLoaded: Boolean(data),
     error: query.isFetching ? undefined : query.error,
-    hasPreviousPage: query.hasPreviousPage,
+    hasPreviousPage: query.hasPreviousPage || (Boolean(data) && hasPageGap(data)),
     isFetchingNextPage: query.isFetchingNextPage,
     loadNextPage: () => query.hasNextPage && loadPage('forward'),
     loadPreviousPage: () => query.hasPreviousPage && loadPage('backward'),

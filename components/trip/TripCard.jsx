@@ -4,7 +4,6 @@ import { formatCount } from '../../utils/text';
 import { SPACING } from '../../utils/theme';
 import AppText from '../AppText';
 import Card from '../Card';
-import Icon from '../Icon';
 import IconTile from '../IconTile';
 
 export default function TripCard({ trip, onPress, style }) {
@@ -35,7 +34,6 @@ export default function TripCard({ trip, onPress, style }) {
             </AppText>
           )}
         </View>
-        <Icon name="chevron-forward" size={16} color="textSecondary" />
       </View>
       {trip.note && (
         <AppText variant="caption" numberOfLines={2}>

@@ -1,13 +1,22 @@
-/** The memories of `pages` in order. One that moved between two page requests appears once. */
-export function flattenPages(pages) {
-  const memories = pages.flatMap((page) => page.memories);
-  return [...new Map(memories.map((memory) => [memory.id, memory])).values()];
+/**
+ * The index of the last page that does not start at the cursor where the page before it ends, or 0.
+ * Such a gap appears when an earlier page is fetched again after it gained or lost memories.
+ */
+function findLastGapIndex({ pages, pageParams }) {
+  const isAfterGap = (cursors, index) =>
+    index > 0 && cursors.at(-1) !== pages[index - 1].nextCursor;
+  return Math.max(0, pageParams.map(isAfterGap).lastIndexOf(true));
+}
+
+export function hasPageGap(data) {
+  return findLastGapIndex(data) > 0;
 }
 
 /**
- * Whether a page does not end at the cursor that the next one starts from. That happens when an
- * earlier page is fetched again after memories were added to it or removed from it.
+ * The memories of an infinite query's `data` in order. Pages before a gap are left out until it is
+ * closed, and a memory that moved between two page requests appears once.
  */
-export function hasPageGap({ pages, pageParams }) {
-  return pageParams.slice(1).some((cursors, index) => cursors.at(-1) !== pages[index].nextCursor);
+export function flattenPages(data) {
+  const memories = data.pages.slice(findLastGapIndex(data)).flatMap((page) => page.memories);
+  return [...new Map(memories.map((memory) => [memory.id, memory])).values()];
 }

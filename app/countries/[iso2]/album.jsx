@@ -57,7 +57,7 @@ function CountryAlbumScreen({ country }) {
         skeleton={
           <SkeletonGrid columnCount={COLUMN_COUNT} rowCount={3} skeletonStyle={styles.skeleton} />
         }
-        emptyState={<EmptyCountryAlbum country={country} isOpen={Boolean(openedAt)} />}
+        emptyState={<EmptyCountryAlbum isOpen={Boolean(openedAt)} />}
       />
       <FloatingHeader title={country.name} isOpaque={isOverContent} />
       {openedAt && (
