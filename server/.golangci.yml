@@ -33,8 +33,8 @@ linters:
     presets:
       - std-error-handling
     rules:
-      # Tests and the dev entry hold fixed, public credentials.
-      - path: (_test\.go|^dev/|^internal/servertest/)
+      # Tests, benchmarks and the dev entry hold fixed, public credentials.
+      - path: (_test\.go|^bench/|^dev/|^internal/servertest/)
         linters: [gosec]
 formatters:
   enable:

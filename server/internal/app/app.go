@@ -101,7 +101,7 @@ func (a *App) wireComponents(config Config, dependencies Dependencies) error {
 	if err != nil {
 		return err
 	}
-	tokenKey, err := deriveKey(config.SecretKey, "tokens")
+	signer, err := NewSigner(config.SecretKey, dependencies.Now)
 	if err != nil {
 		return err
 	}
@@ -117,7 +117,7 @@ func (a *App) wireComponents(config Config, dependencies Dependencies) error {
 		Storage:    storage,
 		MailSender: dependencies.MailSender,
 		Hub:        a.Hub,
-		Signer:     token.Signer{Key: tokenKey, Now: dependencies.Now},
+		Signer:     signer,
 		Now:        dependencies.Now,
 		Logger:     a.logger,
 		Registerer: a.Registry,
@@ -135,6 +135,12 @@ func (a *App) registerCollectors() {
 			prometheus.GaugeOpts{Name: "twofoil_sockets", Help: "Authenticated WebSocket connections."},
 			func() float64 { return float64(a.Hub.CountSockets()) }),
 	)
+}
+
+// NewSigner returns the token signer of a server whose SECRET_KEY is secretKey.
+func NewSigner(secretKey string, now func() time.Time) (token.Signer, error) {
+	key, err := deriveKey(secretKey, "tokens")
+	return token.Signer{Key: key, Now: now}, err
 }
 
 func deriveKey(secretKey, purpose string) ([]byte, error) {
