@@ -12,7 +12,7 @@ import { GRID_SIZE, getOutline } from '../../utils/countries/outlines';
 import { traceFoilPath } from '../../utils/scratch/contour';
 import { createTiles } from '../../utils/scratch/tiles';
 import FoilTile from './FoilTile';
-import Particles, { createParticleGroups } from './Particles';
+import Particles, { createEmitter } from './Particles';
 import { useScratchGesture } from './useScratchGesture';
 
 export const FADE_DURATION_MS = 550;
@@ -31,13 +31,13 @@ function createAnimatedTiles(outline, levels, canvasSize) {
 function Foil({ iso2, size, layer, initialLevels, isFinished, onFadeEnd, ...gestureOptions }) {
   const outline = getOutline(iso2);
   const [tiles] = useState(() => createAnimatedTiles(outline, initialLevels, size));
-  const [particleGroups] = useState(createParticleGroups);
+  const [emitter] = useState(createEmitter);
   const gesture = useScratchGesture({
     outline,
     initialLevels,
     canvasSize: size,
     tiles,
-    particleGroups,
+    emitter,
     isEnabled: !isFinished,
     ...gestureOptions,
   });
@@ -58,7 +58,7 @@ function Foil({ iso2, size, layer, initialLevels, isFinished, onFadeEnd, ...gest
           ))}
         </Animated.View>
         <View style={styles.layer}>
-          <Particles groups={particleGroups} />
+          <Particles emitter={emitter} />
         </View>
       </View>
     </GestureDetector>

@@ -20,20 +20,18 @@ const DRIFT_DISTANCE = 26;
 
 export const EMISSION_INTERVAL_MS = LIFETIME_MS / GROUP_COUNT;
 
-export function createParticleGroups() {
-  return Array.from({ length: GROUP_COUNT }, () => ({
-    origin: makeMutable({ x: 0, y: 0, drift: 0 }),
-    age: makeMutable(1),
-  }));
+/** `clock` counts lifetimes, and runs only while a group is alive. One animation drives them all. */
+export function createEmitter() {
+  const createOrigin = () => makeMutable({ x: 0, y: 0, drift: 0, startTime: -1 });
+  return { clock: makeMutable(0), origins: Array.from({ length: GROUP_COUNT }, createOrigin) };
 }
 
 /** Drops particles from `point`. With reduced motion they expire before they are drawn. */
-export function emitParticles(groups, emissionIndex, point) {
+export function emitParticles({ clock, origins }, emissionIndex, { x, y }) {
   'worklet';
-  const { origin, age } = groups[emissionIndex % GROUP_COUNT];
-  origin.set({ x: point.x, y: point.y, drift: 2 * Math.random() - 1 });
-  age.set(0);
-  age.set(withTiming(1, { duration: LIFETIME_MS, easing: Easing.linear }));
+  const startTime = clock.get();
+  origins[emissionIndex % GROUP_COUNT].set({ x, y, drift: 2 * Math.random() - 1, startTime });
+  clock.set(withTiming(startTime + 1, { duration: LIFETIME_MS, easing: Easing.linear }));
 }
 
 function createParticlePath(seed) {
@@ -45,10 +43,11 @@ function createParticlePath(seed) {
   }).join('');
 }
 
-function ParticleGroup({ origin, age, seed }) {
+function ParticleGroup({ origin, clock, seed }) {
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y, drift } = origin.get();
-    const time = age.get();
+    const { x, y, drift, startTime } = origin.get();
+    const time = clock.get() - startTime;
+    if (time >= 1) return { opacity: 0 };
     return {
       opacity: 1 - time ** 3,
       transform: [
@@ -77,8 +76,10 @@ function ParticleGroup({ origin, age, seed }) {
   );
 }
 
-function Particles({ groups }) {
-  return groups.map((group, index) => <ParticleGroup key={index} {...group} seed={index} />);
+function Particles({ emitter: { clock, origins } }) {
+  return origins.map((origin, index) => (
+    <ParticleGroup key={index} origin={origin} clock={clock} seed={index} />
+  ));
 }
 
 export default memo(Particles);

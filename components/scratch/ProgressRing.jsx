@@ -28,7 +28,11 @@ function ProgressRing({ progress, restingProgress, size }) {
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - percent.get() / 100),
   }));
-  const textProps = useAnimatedProps(() => ({ text: `${percent.get()}%` }));
+  // Reanimated hands settled props back to React, where TextInput derives `text` from `defaultValue`.
+  const textProps = useAnimatedProps(() => {
+    const text = `${percent.get()}%`;
+    return { text, defaultValue: text };
+  });
 
   return (
     <View style={styles.ring}>

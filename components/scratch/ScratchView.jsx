@@ -41,7 +41,7 @@ export default function ScratchView({ country, scratch, levels }) {
     <>
       {hasEnded && isOpen && <LightRays size={size} />}
       <CountryArt country={country} size={size} isColored={isPartnerFinished} />
-      {hasEnded && !isAwaitingOpening && <Confetti size={size} isColored={isOpen} />}
+      {hasEnded && !isAwaitingOpening && <Confetti key={isOpen} size={size} isColored={isOpen} />}
       {hasEnded ? (
         <RevealedLandmark iso2={iso2} size={size} isColored={isPartnerFinished} />
       ) : (

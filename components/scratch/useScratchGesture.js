@@ -31,7 +31,7 @@ function createGestureState(outline, levels) {
   });
 }
 
-function playFeedback(state, particleGroups, touch) {
+function playFeedback(state, emitter, touch) {
   'worklet';
   const now = Date.now();
   if (now - state.lastHapticTime >= HAPTIC_INTERVAL_MS) {
@@ -41,7 +41,7 @@ function playFeedback(state, particleGroups, touch) {
   if (now - state.lastEmissionTime >= EMISSION_INTERVAL_MS) {
     state.lastEmissionTime = now;
     state.emissionCount += 1;
-    emitParticles(particleGroups, state.emissionCount, touch);
+    emitParticles(emitter, state.emissionCount, touch);
   }
 }
 
@@ -73,7 +73,7 @@ export function useScratchGesture({
   initialLevels,
   canvasSize,
   tiles,
-  particleGroups,
+  emitter,
   progress,
   isEnabled,
   onAreaChange,
@@ -99,7 +99,7 @@ export function useScratchGesture({
       if (changed.left > changed.right) return;
       state.hasUnsavedChanges = true;
       updateFoilPaths(tilePaths, grid.levels, changed, cellSize);
-      if (grid.clearedCellCount > previousCount) playFeedback(state, particleGroups, touch);
+      if (grid.clearedCellCount > previousCount) playFeedback(state, emitter, touch);
     };
 
     const applyTouches = (touches, isStrokeStart) => {
@@ -130,7 +130,7 @@ export function useScratchGesture({
     sharedState,
     canvasSize,
     tiles,
-    particleGroups,
+    emitter,
     progress,
     isEnabled,
     onAreaChange,
