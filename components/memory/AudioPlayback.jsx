@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { PLAYBACK_AUDIO_MODE } from '../../utils/audioMode';
 
 const PLAYER_OPTIONS = { updateInterval: 100 };
 
@@ -10,7 +11,7 @@ export default function AudioPlayback({ uri, startSec, onProgress, onEnd, onInte
 
   async function startPlayer() {
     phaseRef.current = 'starting';
-    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+    await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
     if (startSec > 0 && phaseRef.current === 'starting') await player.seekTo(startSec);
     if (phaseRef.current === 'starting') player.play();
   }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MediaRetryButton from './MediaRetryButton';
 import Thumbnail from './Thumbnail';
 import { useSignedUrl } from './useSignedUrl';
@@ -11,21 +11,28 @@ export default function Photo({ memory, contentFit, isFullResolution = false }) 
   const { url, hasFailed, reportFailure, retryLoad } = useSignedUrl(memory.mediaKey);
   return (
     <>
-      <Thumbnail mediaKey={memory.thumbnailKey} url={memory.thumbnailUrl} contentFit={contentFit} />
-      {url && (
-        <Image
-          accessibilityLabel=""
-          source={{ uri: url, cacheKey: memory.mediaKey }}
+      <View style={styles.images}>
+        <Thumbnail
+          mediaKey={memory.thumbnailKey}
+          url={memory.thumbnailUrl}
           contentFit={contentFit}
-          allowDownscaling={!isFullResolution}
-          transition={FADE_DURATION_MS}
-          onError={reportFailure}
-          style={styles.image}
         />
-      )}
+        {url && (
+          <Image
+            accessibilityLabel=""
+            source={{ uri: url, cacheKey: memory.mediaKey }}
+            contentFit={contentFit}
+            allowDownscaling={!isFullResolution}
+            transition={FADE_DURATION_MS}
+            onError={reportFailure}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
       {hasFailed && <MediaRetryButton onRetry={retryLoad} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });
+// On Android, expo-image ignores `pointerEvents` and would take the touches of the view below.
+const styles = StyleSheet.create({ images: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });

@@ -19,7 +19,8 @@ export default function SeekArea({ positionSec, durationSec, onSeek, style, chil
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={Math.ceil(durationSec)}

@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 
 // A minute at this rate is about 60 MB, well inside the size limit of a video.
 const VIDEO_BITS_PER_SECOND = 8_000_000;
@@ -30,6 +31,9 @@ export default function CameraPreview({ ref, mode, facing, isFlashOn, onReady, o
   const isVideo = mode === 'video';
   return (
     <CameraView
+      // iOS reports readiness once per view, so each configuration needs a new one. On Android, a
+      // view that unmounts unbinds the camera from its replacement too.
+      key={Platform.OS === 'ios' ? `${mode}-${facing}` : undefined}
       ref={cameraRef}
       mode={isVideo ? 'video' : 'picture'}
       facing={facing}

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import CameraPreview from './CameraPreview';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -60,4 +61,11 @@ test('passes on readiness and mount errors', () => {
   const [onReady, onError] = [jest.fn(), jest.fn()];
   const { nativeView } = renderCamera({ onReady, onError });
   expect(nativeView.props).toMatchObject({ onCameraReady: onReady, onMountError: onError });
+});
+
+test('replaces the native view after a flip on iOS only', () => {
+  const { nativeView } = renderCamera();
+  screen.rerender(<CameraPreview mode="video" facing="front" />);
+  const isReplaced = screen.UNSAFE_getByType(CameraView).instance !== nativeView;
+  expect(isReplaced).toBe(Platform.OS === 'ios');
 });

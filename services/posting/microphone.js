@@ -1,12 +1,11 @@
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
+import { PLAYBACK_AUDIO_MODE } from '../../utils/audioMode';
 
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 
-// iOS resets `playsInSilentMode` when a call omits it, and plays through the earpiece for as long
-// as `allowsRecording` is on.
 function setRecordingAllowed(allowsRecording) {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  return setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording });
 }
 
 async function startRecording(recorder) {

@@ -10,7 +10,11 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };
+const PLAYBACK_MODE = {
+  allowsRecording: false,
+  playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
+};
 
 let recorder;
 const startRecording = () => renderHook(useMicrophone).result.current.startRecording();
@@ -32,6 +36,7 @@ test('records AAC with metering, also in silent mode', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     allowsRecording: true,
     playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
   });
   expect(recorder.record).toHaveBeenCalled();
 });

@@ -24,6 +24,8 @@ export async function deleteDirectory(path) {
 }
 
 export async function deleteTemporaryFile(uri) {
+  // For a file of unknown type, Android's picker returns the content URI of the user's original.
+  if (uri.startsWith('content:')) return;
   const file = new File(uri);
   if (file.exists) file.delete();
 }

@@ -39,3 +39,10 @@ test('ignores a directory or temporary file that is already gone', async () => {
   await expect(deleteDirectory('missing')).resolves.toBeUndefined();
   await expect(deleteTemporaryFile(new File(Paths.cache, 'missing').uri)).resolves.toBeUndefined();
 });
+
+test('never deletes the file behind a content URI', async () => {
+  const original = new File('content://documents/original');
+  original.create({ intermediates: true });
+  await deleteTemporaryFile(original.uri);
+  expect(original.exists).toBe(true);
+});

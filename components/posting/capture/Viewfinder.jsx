@@ -42,8 +42,6 @@ export default function Viewfinder(props) {
       <View style={styles.previewFrame}>
         {isPermitted && (
           <CameraPreview
-            // iOS reports readiness once per session, so each configuration gets a new one.
-            key={`${mode}-${facing}`}
             ref={cameraRef}
             mode={mode}
             facing={facing}
