@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import CrashState from '../components/CrashState';
 import Overlay from '../components/Overlay';
@@ -9,7 +10,10 @@ import SessionSync from '../components/session/SessionSync';
 import { useDeviceState } from '../components/session/useDeviceState';
 import { useIsAppReady } from '../components/session/useIsAppReady';
 import { selectIsPaired, selectUser } from '../store/account';
-import { selectHasSeenIntroduction } from '../store/preferences';
+import {
+  selectHasSeenIntroduction,
+  selectUnacknowledgedDissolvedCouple,
+} from '../store/preferences';
 import { selectIsSignedIn } from '../store/session';
 import { useTheme } from '../utils/theme';
 
@@ -30,6 +34,7 @@ export default function RootLayout() {
   const isAppReady = useIsAppReady();
   const isSignedIn = useSelector(selectIsSignedIn);
   const user = useSelector(selectUser);
+  const dissolvedCouple = useSelector(selectUnacknowledgedDissolvedCouple);
   useDeviceState();
 
   if (!isAppReady) return null;
@@ -40,8 +45,11 @@ export default function RootLayout() {
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <StatusBar style="auto" />
       {isSignedIn && <SessionSync />}
-      {isSignedIn && !user ? <AccountLoading /> : <RootStack user={user} />}
-      {user && <UnpairedDialog />}
+      {/* A collapsable view would reattach the native stack whenever `aria-hidden` changes. */}
+      <View aria-hidden={dissolvedCouple !== null} collapsable={false} style={styles.navigator}>
+        {isSignedIn && !user ? <AccountLoading /> : <RootStack user={user} />}
+      </View>
+      {dissolvedCouple && <UnpairedDialog dissolvedCouple={dissolvedCouple} />}
       <Overlay />
     </ThemeProvider>
   );
@@ -85,3 +93,5 @@ function RootStack({ user }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ navigator: { flex: 1 } });

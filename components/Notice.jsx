@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../utils/hooks/useAnnouncement';
 import { RADIUS, SPACING, getTint, useTheme } from '../utils/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -6,10 +7,10 @@ import Icon from './Icon';
 /** A tinted strip that reports a condition or a failure beside the content it concerns. */
 export default function Notice({ icon = 'alert-circle', color = 'accent', title, message, style }) {
   const { colors } = useTheme();
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View
       role="alert"
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: getTint(colors, colors[color]) }, style]}
     >
       <Icon name={icon} color={color} />

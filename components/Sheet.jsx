@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../utils/navigation';
 import { RADIUS, SPACING, createThemedStyles } from '../utils/theme';
+import LightStatusBar from './LightStatusBar';
 
 function Backdrop(props) {
   return (
@@ -38,6 +39,7 @@ export default function Sheet({ children }) {
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
       >
+        <LightStatusBar />
         <View style={styles.handle} />
         {children}
       </BottomSheetScrollView>

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { parseCalendarDate, toCalendarDate } from '../utils/dates';
 import { useTheme } from '../utils/theme';
 
@@ -13,12 +13,13 @@ function getPickerOptions(value, { minimumDate, maximumDate }) {
   };
 }
 
-function AndroidDatePicker({ initialDate, onConfirm, onCancel, ...range }) {
+function AndroidDatePicker({ initialDate, onConfirm, onClear, onCancel, ...range }) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...getPickerOptions(initialDate, range),
       onValueChange: (_event, date) => onConfirm(toCalendarDate(date)),
       onDismiss: onCancel,
+      ...(onClear && { neutralButton: { label: 'Clear' }, onNeutralButtonPress: onClear }),
     }),
   );
   useEffect(() => {
@@ -27,15 +28,16 @@ function AndroidDatePicker({ initialDate, onConfirm, onCancel, ...range }) {
   return null;
 }
 
-function IosDatePicker({ initialDate, onConfirm, onCancel, Frame, title, ...range }) {
+function IosDatePicker({ initialDate, onConfirm, onClear, onCancel, Frame, title, ...range }) {
   const { colors } = useTheme();
   const [value, setValue] = useState(initialDate);
   return (
-    <Frame title={title} onConfirm={() => onConfirm(value)} onCancel={onCancel}>
+    <Frame title={title} onConfirm={() => onConfirm(value)} onClear={onClear} onCancel={onCancel}>
       <DateTimePicker
         {...getPickerOptions(value, range)}
         display="inline"
         accentColor={colors.accent}
+        style={styles.calendar}
         onValueChange={(_event, date) => setValue(toCalendarDate(date))}
       />
     </Frame>
@@ -47,3 +49,6 @@ function IosDatePicker({ initialDate, onConfirm, onCancel, Frame, title, ...rang
  * own dialog, and iOS draws its calendar inside the caller's `Frame`.
  */
 export default Platform.select({ android: AndroidDatePicker, ios: IosDatePicker });
+
+// The calendar has a fixed width, which extends into the dialog's padding on a narrow iPhone.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { selectDissolvedCouple } from './account';
 import { sessionEnded } from './lifecycle';
 import { sessionStarted } from './session';
 
@@ -25,16 +26,18 @@ const preferencesSlice = createSlice({
   selectors: {
     selectHasSeenIntroduction: (state) => state.hasSeenIntroduction,
     selectHasSeenNotificationPrompt: (state) => state.hasSeenNotificationPrompt,
-    selectAcknowledgedDissolvedAt: (state) => state.acknowledgedDissolvedAt,
     selectMapCamera: (state) => state.mapCamera,
   },
 });
 
 export const preferencesReducer = preferencesSlice.reducer;
 export const { preferencesChanged } = preferencesSlice.actions;
-export const {
-  selectHasSeenIntroduction,
-  selectHasSeenNotificationPrompt,
-  selectAcknowledgedDissolvedAt,
-  selectMapCamera,
-} = preferencesSlice.selectors;
+export const { selectHasSeenIntroduction, selectHasSeenNotificationPrompt, selectMapCamera } =
+  preferencesSlice.selectors;
+
+/** The couple that the partner dissolved, until the user has closed its notice. Otherwise null. */
+export function selectUnacknowledgedDissolvedCouple(state) {
+  const couple = selectDissolvedCouple(state);
+  if (!couple || couple.isDissolvedByMe) return null;
+  return couple.dissolvedAt === state.preferences.acknowledgedDissolvedAt ? null : couple;
+}

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { SPACING } from '../../utils/theme';
 import AppText from '../AppText';
 
 /** Puts a label and a `hint` above a form control, and its `error` below. */
 export default function FieldFrame({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -18,7 +20,7 @@ export default function FieldFrame({ label, hint, error, children }) {
       </View>
       {children}
       {error && (
-        <AppText role="alert" aria-live="polite" variant="label" color="accent">
+        <AppText role="alert" variant="label" color="accent">
           {error}
         </AppText>
       )}

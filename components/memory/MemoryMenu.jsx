@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useBackHandler } from '../../utils/hooks/useBackHandler';
 import { SPACING, createThemedStyles } from '../../utils/theme';
 import { useHeaderHeight } from '../album/FloatingHeader';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import { useBackHandler } from './useBackHandler';
 
 /**
  * A popover of `{ label, icon, color, onSelect }` items below the header. It is not a Modal, because

@@ -48,6 +48,7 @@ export default function PasscodeForm({ email, onChangeEmail }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        maxFontSizeMultiplier={1.5}
         onChangeText={changePasscode}
         style={styles.input}
       />

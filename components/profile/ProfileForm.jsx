@@ -18,6 +18,9 @@ import OfflineNotice from '../OfflineNotice';
 import AvatarField from './AvatarField';
 import BlockingSpinner from './BlockingSpinner';
 
+// An upload on iOS waits for a lost connection to return, and the spinner cannot be cancelled.
+const AVATAR_UPLOAD_TIMEOUT_MS = 30_000;
+
 const formSchema = yup.object({ displayName: displayNameSchema });
 
 function getInitialValues({ displayName, avatarUrl, avatarKey }) {
@@ -38,7 +41,8 @@ export default function ProfileForm({ user }) {
   async function getAvatarChange(avatar) {
     if (avatar === null) return { avatarKey: null };
     if (avatar.key) return {};
-    const file = { uri: avatar.uri, kind: 'avatar', contentType: 'image/jpeg' };
+    const signal = AbortSignal.timeout(AVATAR_UPLOAD_TIMEOUT_MS);
+    const file = { uri: avatar.uri, kind: 'avatar', contentType: 'image/jpeg', signal };
     return { avatarKey: await dispatch(uploadFile(file)) };
   }
 

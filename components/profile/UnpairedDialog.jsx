@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectDissolvedCouple } from '../../store/account';
-import { preferencesChanged, selectAcknowledgedDissolvedAt } from '../../store/preferences';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { preferencesChanged } from '../../store/preferences';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
+import { useBackHandler } from '../../utils/hooks/useBackHandler';
 import { useNow } from '../../utils/hooks/useNow';
 import { goToMap } from '../../utils/navigation';
 import Button from '../Button';
@@ -23,16 +24,19 @@ function getExplanation(dissolvedCouple, now) {
   };
 }
 
-// It can appear at any moment, also over a dialog, a sheet or a picker. A second Modal would freeze
-// iOS there, so this is a plain view that covers the navigator.
-function Explanation({ dissolvedCouple }) {
+/**
+ * Tells the user that their partner has unpaired or deleted their account. It can appear over a
+ * dialog, a sheet or a picker, where a second Modal would freeze iOS, so it is a plain view.
+ */
+export default function UnpairedDialog({ dissolvedCouple }) {
   const dispatch = useDispatch();
   const { title, message } = getExplanation(dissolvedCouple, useNow());
 
+  useAnnouncement(title);
+  useBackHandler(acknowledgeUnpairing);
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, []);
 
   function acknowledgeUnpairing() {
     dispatch(preferencesChanged({ acknowledgedDissolvedAt: dissolvedCouple.dissolvedAt }));
@@ -40,19 +44,15 @@ function Explanation({ dissolvedCouple }) {
   }
 
   return (
-    <Screen role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <Screen
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={acknowledgeUnpairing}
+      style={StyleSheet.absoluteFill}
+    >
       <StateMessage illustration="unpaired" title={title} message={message}>
         <Button label="Back to the map" onPress={acknowledgeUnpairing} />
       </StateMessage>
     </Screen>
   );
-}
-
-/** Tells the user, once, that their partner has unpaired or deleted their account. */
-export default function UnpairedDialog() {
-  const dissolvedCouple = useSelector(selectDissolvedCouple);
-  const acknowledgedDissolvedAt = useSelector(selectAcknowledgedDissolvedAt);
-  if (!dissolvedCouple || dissolvedCouple.isDissolvedByMe) return null;
-  if (dissolvedCouple.dissolvedAt === acknowledgedDissolvedAt) return null;
-  return <Explanation dissolvedCouple={dissolvedCouple} />;
 }
