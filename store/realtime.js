@@ -57,6 +57,9 @@ export function startRealtimeUpdates() {
 
     return () => {
       clearInterval(intervalId);
+      // Android ignores `close` on a socket that is still connecting. Left without a token, that
+      // socket is closed by the server.
+      socket.onopen = null;
       socket.onmessage = null;
       socket.close();
     };

@@ -23,6 +23,19 @@ test('authenticates with the session token', async () => {
   expect(socket.send).toHaveBeenCalledWith('{"type":"authenticate","token":"token"}');
 });
 
+test('does not authenticate a socket that opens after the updates have stopped', async () => {
+  const { store, server } = await startStore();
+  const stopUpdates = store.dispatch(startRealtimeUpdates());
+  await advanceTime();
+  const [socket] = server.sockets;
+
+  stopUpdates();
+  socket.readyState = 1;
+  socket.listeners.open({});
+
+  expect(socket.send).not.toHaveBeenCalled();
+});
+
 test('refetches what an event invalidates', async () => {
   const { store, server } = await startConnectedStore();
   server.routes['GET /states'] = { states: [createMyTurnState('IT')] };
