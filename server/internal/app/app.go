@@ -7,12 +7,10 @@ import (
 	"crypto/sha256"
 	"database/sql"
 	"errors"
-	"fmt"
 	"log/slog"
 	"time"
 
 	"github.com/gin-gonic/gin"
-	_ "github.com/jackc/pgx/v5/stdlib" // Registers the "pgx" driver.
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/redis/go-redis/v9"
@@ -27,8 +25,6 @@ import (
 	"twofoil/server/internal/token"
 	"twofoil/server/migrations"
 )
-
-const connectionMaxLifetime = time.Hour
 
 // Dependencies holds what differs between the entries.
 type Dependencies struct {
@@ -64,13 +60,10 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		return nil, errors.New("REDIS_URL must be a redis:// or rediss:// URL")
 	}
 	redisOptions.ContextTimeoutEnabled = true
-	database, err := sql.Open("pgx", config.DatabaseURL)
+	database, err := openDatabase(config)
 	if err != nil {
-		return nil, fmt.Errorf("open DATABASE_URL: %w", err)
+		return nil, err
 	}
-	database.SetMaxOpenConns(config.DatabaseMaxConnections)
-	database.SetMaxIdleConns(config.DatabaseMaxConnections)
-	database.SetConnMaxLifetime(connectionMaxLifetime)
 
 	app := &App{
 		Database:     database,
