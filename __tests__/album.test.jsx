@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { ALBUM_ROUTES, createMemory, renderAlbumApp } from './support/albumFixtures';
 import { createErrorResponse } from './support/fakeServer';
 import { SAM, UNPAIRED_ME } from './support/fixtures';
-import { getButton, pressControl } from './support/postingScreen';
 import { advanceApp } from './support/renderApp';
+import { getButton, pressControl } from './support/screenActions';
 
 test('invites a couple without an open country to open one', async () => {
   await renderAlbumApp('/album', { 'GET /album/countries': { countries: [] } });

@@ -2,11 +2,11 @@ import { useAudioPlayer } from 'expo-audio';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createMemory, enterText, renderAlbumApp } from './support/albumFixtures';
+import { createMemory, renderAlbumApp } from './support/albumFixtures';
 import { createTestServices } from './support/createTestServices';
 import { SAM } from './support/fixtures';
-import { getButton, pressControl } from './support/postingScreen';
 import { advanceApp } from './support/renderApp';
+import { enterText, getButton, pressControl } from './support/screenActions';
 
 const VOICE_NOTE = { kind: 'voice', durationSec: 42, thumbnailKey: null, thumbnailUrl: null };
 

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { TRIP, emitInvalidation, enterText, renderAlbumApp } from './support/albumFixtures';
-import { getButton, pressControl } from './support/postingScreen';
+import { TRIP, renderAlbumApp } from './support/albumFixtures';
 import { advanceApp } from './support/renderApp';
+import { emitInvalidation, enterText, getButton, pressControl } from './support/screenActions';
 
 const NEW_TRIP_URL = '/countries/IT/trip';
 const EDIT_TRIP_URL = `${NEW_TRIP_URL}?tripId=${TRIP.id}`;

@@ -1,6 +1,7 @@
 import { API_URL } from './support/environment';
 import { expect, getButton, getText } from './support/fixtures';
 import {
+  PHOTO_SIZE,
   THUMBNAIL_SIZE,
   getTab,
   postPhoto,
@@ -101,6 +102,24 @@ test('a list makes one request per page and loads only thumbnails', async ({
   expect(urls.filter(({ href }) => files.some(({ mediaKey }) => href.includes(mediaKey)))).toEqual(
     [],
   );
+});
+
+test('returning from a memory keeps the position and loads no further page', async ({
+  couple,
+  openPhone,
+}) => {
+  await postNumberedPhotos(couple.alex, 2 * PAGE_SIZE + 1);
+  const page = await openPhone(couple.alex, { path: ALBUM_PATH });
+  const label = 'Photo by Alex: 108';
+  await scrollToTile(page, label, SCROLL_STEP);
+
+  const urls = recordRequestUrls(page);
+  await getButton(page, label).click();
+  await waitForImage(page, PHOTO_SIZE);
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, label)).toBeInViewport();
+  expect(countListRequests(urls)).toBe(0);
 });
 
 test.describe('deep in a long album', () => {

@@ -1,3 +1,4 @@
+import { pickDate } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, getButton, getText } from './support/fixtures';
 import { postPhoto, postTrip, test } from './support/memories';
@@ -5,12 +6,6 @@ import { postPhoto, postTrip, test } from './support/memories';
 const ALBUM_PATH = '/countries/IT/album';
 const FORM_PATH = '/countries/IT/trip';
 const TUSCANY = { iso2: 'IT', title: 'Tuscany', startDate: '2026-09-12', endDate: '2026-09-19' };
-
-async function pickDate(page, label, calendarDate) {
-  await getButton(page, new RegExp(`^${label}:`)).click();
-  if (calendarDate) await page.getByLabel('Date', { exact: true }).fill(calendarDate);
-  await getButton(page, 'Done').click();
-}
 
 async function listTrips(account) {
   return (await account.request('GET', '/trips')).trips;

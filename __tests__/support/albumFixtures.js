@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ALEX, createOpenState } from './fixtures';
 import { advanceApp, renderApp } from './renderApp';
 
@@ -54,14 +53,4 @@ export async function renderAlbumApp(url, routes, services) {
   const app = await renderApp(url, { routes: { ...ALBUM_ROUTES, ...routes }, services });
   await advanceApp();
   return app;
-}
-
-export async function emitInvalidation(server, ...resources) {
-  act(() => server.emitEvent({ type: 'invalidate', resources }));
-  await advanceApp();
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceApp();
 }

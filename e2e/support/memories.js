@@ -84,3 +84,12 @@ export function recordRequestUrls(page) {
   page.on('request', (request) => request.method() === 'GET' && urls.push(new URL(request.url())));
   return urls;
 }
+
+export async function listMemories(account) {
+  return (await account.request('GET', '/memories')).memories;
+}
+
+export async function downloadMedia(account, key) {
+  const { url } = await account.request('GET', `/media/${key}`);
+  return Buffer.from(await (await fetch(url)).arrayBuffer());
+}

@@ -33,10 +33,10 @@ export function usePager({
     onStep(step);
   }
 
-  const createPan = () =>
-    Gesture.Pan().enabled(isEnabled).maxPointers(1).hitSlop({ bottom: -bottomInset });
-
-  const horizontalPan = createPan()
+  const horizontalPan = Gesture.Pan()
+    .enabled(isEnabled)
+    .maxPointers(1)
+    .hitSlop({ bottom: -bottomInset })
     .activeOffsetX(ACTIVATION_RANGE)
     .onChange(({ changeX, translationX }) => {
       const hasNeighbor = translationX < 0 ? hasNext : hasPrevious;
@@ -48,7 +48,10 @@ export function usePager({
       scheduleOnRN(stepPage, isCompleted && hasNeighbor ? step : 0);
     });
 
-  const verticalPan = createPan()
+  const verticalPan = Gesture.Pan()
+    .enabled(isEnabled)
+    .maxPointers(1)
+    .hitSlop({ bottom: -bottomInset })
     .activeOffsetY(ACTIVATION_RANGE)
     .onChange(({ translationY }) => offsetY.set(translationY))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
