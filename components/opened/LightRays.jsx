@@ -41,7 +41,8 @@ function LightRays({ size }) {
       <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
         <Defs>
           <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx={0} cy={0} r={RADIUS}>
-            <Stop offset={0.1} stopColor="#E8FAFF" stopOpacity={0.3} />
+            <Stop offset={0.02} stopColor="#E8FAFF" stopOpacity={0} />
+            <Stop offset={0.25} stopColor="#E8FAFF" stopOpacity={0.22} />
             <Stop offset={0.98} stopColor="#E8FAFF" stopOpacity={0} />
           </RadialGradient>
         </Defs>

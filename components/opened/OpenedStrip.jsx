@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { getCountry } from '../../utils/countries';
 import { RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
@@ -19,12 +19,17 @@ function getItemLayout(_iso2s, index) {
 export default function OpenedStrip({ iso2s, selectedIndex, onSelect }) {
   const styles = useStyles();
   const listRef = useRef(null);
+  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    const options = { index: selectedIndex, viewPosition: 0.5, animated: !isMotionReduced };
-    listRef.current.scrollToIndex(options);
-  }, [selectedIndex, isMotionReduced]);
+    // scrollToIndex cannot centre an item before the list has been laid out.
+    const centerOffset = getItemLayout(null, selectedIndex).offset + (ITEM_LENGTH - width) / 2;
+    listRef.current.scrollToOffset({
+      offset: Math.max(0, centerOffset),
+      animated: !isMotionReduced,
+    });
+  }, [selectedIndex, width, isMotionReduced]);
 
   return (
     <View style={styles.strip}>
@@ -66,8 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.small,
     borderCurve: 'continuous',
     borderWidth: 2,
-    borderColor: 'transparent',
-    backgroundColor: colors.oceanOverlay,
+    borderColor: 'rgba(255, 255, 255, 0.16)',
+    backgroundColor: colors.deepOceanGradient[1],
   },
   selectedThumbnail: { borderColor: colors.highlight },
 }));

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPartner } from '../../store/account';
 import { goBack } from '../../utils/navigation';
-import { RADIUS, SPACING, useTheme } from '../../utils/theme';
+import { OUTLINE_WIDTH, RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
@@ -11,7 +11,7 @@ import { useIsCompactLayout } from './useIsCompactLayout';
 const LONG_NAME_LENGTH = 18;
 
 export default function ScratchHeader({ country, isPartnerFinished }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const partner = useSelector(selectPartner);
   const isCompact = useIsCompactLayout();
   const isLongName = country.name.length > LONG_NAME_LENGTH;
@@ -21,16 +21,27 @@ export default function ScratchHeader({ country, isPartnerFinished }) {
     <View style={[styles.header, !isCompact && styles.regularHeader]}>
       <View style={styles.bar}>
         <IconButton icon="close" label="Close" variant="onOcean" onPress={goBack} />
-        <View aria-live="polite" style={[styles.status, { backgroundColor: colors.oceanOverlay }]}>
+        <View aria-live="polite" style={styles.status}>
           {isPartnerFinished && (
             <>
               <Avatar person={partner} color="partner" size={24} hasBorder style={styles.avatar} />
-              <AppText variant="label" color="onOcean" numberOfLines={1} style={styles.name}>
+              <AppText
+                variant="label"
+                color="onOcean"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={styles.name}
+              >
                 {partner?.displayName}
               </AppText>
             </>
           )}
-          <AppText variant="label" color="onOcean" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="label"
+            color="onOcean"
+            maxFontSizeMultiplier={1.3}
+            style={styles.statusText}
+          >
             {isPartnerFinished ? ' has scratched it' : "You're first"}
           </AppText>
         </View>
@@ -53,7 +64,7 @@ export default function ScratchHeader({ country, isPartnerFinished }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   regularHeader: { gap: SPACING.lg, paddingTop: SPACING.sm },
   bar: {
@@ -69,7 +80,11 @@ const styles = StyleSheet.create({
     minHeight: 36,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: 'rgba(255, 255, 255, 0.2)',
+    backgroundColor: colors.oceanOverlay,
   },
   avatar: { marginLeft: -6, marginRight: 6 },
+  statusText: { flexShrink: 0 },
   name: { flexShrink: 1 },
-});
+}));

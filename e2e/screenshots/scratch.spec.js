@@ -4,7 +4,7 @@ import { locateFoil, scratchToPercent } from '../support/scratch';
 import { createTouchscreen } from '../support/touch';
 import { captureScreen } from './captureScreen';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh';
+const LONG_NAME = 'Maximiliana Featherstonehaughs';
 const CONFETTI_DURATION_MS = 1500;
 
 async function rubDiagonally(page) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { COUNTRIES } from '../countries';
 import { GRID_SIZE, getOutline } from '../countries/outlines';
 import { FINISH_THRESHOLD } from '../countryProgress';

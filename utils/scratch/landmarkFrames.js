@@ -5,8 +5,9 @@ const COVERED_SIZES = [28, 26, 24, 22, 20, 18, 16, 14, 12, 10];
 const MIN_COVERAGE = 0.92;
 const REVEALED_SIZE = 34;
 
-// On a narrow country the revealed landmark moves aside, or it would hide most of the land.
+// On a narrow or scattered country the revealed landmark moves aside, or it would hide the land.
 const MAX_NARROW_SIZE = 16;
+const MAX_NARROW_CELL_COUNT = 800;
 const NARROW_REVEALED_SIZE = 30;
 const MAX_HIDDEN_SHARE = 0.2;
 const OFFSETS = [0, 5, -5, 10, -10, 15, -15, 20, -20];
@@ -48,7 +49,7 @@ function findAdjacentSquare({ mask, anchor, cellCount }) {
 
 function findSquares(outline) {
   const covered = findCoveredSquare(outline);
-  const isNarrow = covered.size <= MAX_NARROW_SIZE;
+  const isNarrow = covered.size <= MAX_NARROW_SIZE || outline.cellCount <= MAX_NARROW_CELL_COUNT;
   return [
     covered,
     isNarrow ? findAdjacentSquare(outline) : getSquare(outline.anchor, REVEALED_SIZE),
