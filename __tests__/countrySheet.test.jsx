@@ -6,15 +6,14 @@ import {
   createOpenState,
   createPartnerTurnState,
 } from './support/fixtures';
-import { advanceApp, renderApp } from './support/renderApp';
+import { renderApp } from './support/renderApp';
+import { pressControl, queryButton } from './support/screenActions';
 
 function renderSheet(countryState, routes) {
   return renderApp('/countries/IT', {
     routes: { 'GET /states': { states: [countryState] }, ...routes },
   });
 }
-
-const queryButton = (name) => screen.queryByRole('button', { name });
 
 test('disables Scratch once the user has finished', async () => {
   await renderSheet(createPartnerTurnState('IT'));
@@ -48,8 +47,7 @@ test('opens Pairing when the server answers couple_required', async () => {
     'POST /ask/IT': () => createErrorResponse(403, 'couple_required'),
   });
   server.routes['GET /me'] = UNPAIRED_ME;
-  fireEvent.press(queryButton('Ask partner'));
-  await advanceApp();
+  await pressControl('Ask partner');
   expect(screen).toHavePathname('/pairing');
 });
 

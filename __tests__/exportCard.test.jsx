@@ -1,12 +1,9 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { PixelRatio, StyleSheet, Text } from 'react-native';
+import { withholdResponse } from './support/fakeServer';
 import { UNPAIRED_ME, createMyTurnState, createOpenState } from './support/fixtures';
-import { advanceApp, renderApp } from './support/renderApp';
-
-async function pressShare() {
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
-  await advanceApp();
-}
+import { renderApp } from './support/renderApp';
+import { getButton, pressControl } from './support/screenActions';
 
 function getCaptureTarget() {
   return screen.getByTestId('capture-target', { includeHiddenElements: true });
@@ -24,8 +21,8 @@ test("shows an unpaired user's name alone", async () => {
 });
 
 test('disables Share until the first states have loaded', async () => {
-  await renderApp('/export-card', { routes: { 'GET /states': () => new Promise(() => {}) } });
-  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  await renderApp('/export-card', { routes: { 'GET /states': withholdResponse } });
+  expect(getButton('Share')).toBeDisabled();
 });
 
 test('lays the captured card out at least 1080 px wide', async () => {
@@ -42,7 +39,7 @@ test("ignores the phone's text size on the captured card", async () => {
 
 test('shares the captured image', async () => {
   const { services } = await renderApp('/export-card');
-  await pressShare();
+  await pressControl('Share');
   expect(services.sharing.shareFile).toHaveBeenCalledWith('file:///capture.png', {
     mimeType: 'image/png',
   });
@@ -51,7 +48,7 @@ test('shares the captured image', async () => {
 test('reports a failed capture and lets the user try again', async () => {
   const { services } = await renderApp('/export-card');
   services.viewCapture.captureView.mockRejectedValueOnce(new Error('capture failed'));
-  await pressShare();
+  await pressControl('Share');
   expect(screen.getByText("Your card couldn't be shared. Try again.")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+  expect(getButton('Share')).toBeEnabled();
 });

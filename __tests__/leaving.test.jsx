@@ -2,11 +2,10 @@ import dayjs from 'dayjs';
 import { act, screen } from 'expo-router/testing-library';
 import { getOwnerKey } from '../store/lifecycle';
 import { createTestServices } from './support/createTestServices';
-import { createErrorResponse } from './support/fakeServer';
-import { ALEX, COUPLE, UNPAIRED_ME } from './support/fixtures';
-import { getButton, pressControl } from './support/postingScreen';
-import { createDissolvedCouple } from './support/profile';
+import { createErrorResponse, withholdResponse } from './support/fakeServer';
+import { ALEX, COUPLE, UNPAIRED_ME, createDissolvedCouple } from './support/fixtures';
 import { advanceApp, renderApp } from './support/renderApp';
+import { emitInvalidation, getButton, pressControl } from './support/screenActions';
 
 const NOTICE_TITLE = 'Your shared map has closed';
 
@@ -92,8 +91,7 @@ describe('Download our memories', () => {
   test('stops when the partner unpairs', async () => {
     const { download, server } = await startDownload();
     server.routes['GET /me'] = createUnpairedMe();
-    act(() => server.emitEvent({ type: 'invalidate', resources: ['me'] }));
-    await advanceApp();
+    await emitInvalidation(server, 'me');
     expect(download.signal.aborted).toBe(true);
   });
 });
@@ -141,7 +139,7 @@ describe('signing out', () => {
     const queue = { [getOwnerKey(ALEX.id, COUPLE.id)]: { IT: { progress: 1, revision: 0 } } };
     const slice = { pendingScratchesByOwner: JSON.stringify(queue) };
     await services.storage.setItem('persist:syncQueue', JSON.stringify(slice));
-    const routes = { 'PUT /scratch/IT': () => new Promise(() => {}) };
+    const routes = { 'PUT /scratch/IT': withholdResponse };
     return renderApp('/profile', { services, routes });
   }
 

@@ -1,14 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { toCalendarDate } from '../utils/dates';
 import { createErrorResponse } from './support/fakeServer';
-import {
-  getButton,
-  getMemoryBodies,
-  pressControl,
-  renderPostScreen,
-} from './support/postingScreen';
-import { PHOTO_SOURCE, VIDEO_SOURCE } from './support/postingServices';
+import { renderPostScreen } from './support/postingScreen';
+import { PHOTO_SOURCE, VIDEO_SOURCE, getMemoryBodies } from './support/postingServices';
 import { advanceApp } from './support/renderApp';
+import { enterText, getButton, pressControl } from './support/screenActions';
 
 const TRIP_ROUTES = {
   'GET /trips': {
@@ -25,11 +21,6 @@ const TRIP_ROUTES = {
   },
 };
 
-async function typeCaption(text) {
-  fireEvent.changeText(screen.getByLabelText('Caption'), text);
-  await advanceApp();
-}
-
 async function postPhoto() {
   await pressControl('Library');
   await pressControl('Post');
@@ -44,7 +35,7 @@ test('states the limits and disables posting while the draft is empty', async ()
 
 test("posts with the trimmed caption and today's date, then opens the album", async () => {
   const { server } = await renderPostScreen();
-  await typeCaption('  Hills 🌄 ');
+  await enterText('Caption', '  Hills 🌄 ');
   await postPhoto();
   expect(getMemoryBodies(server)).toMatchObject([
     { caption: 'Hills 🌄', postedOn: toCalendarDate() },
@@ -54,7 +45,7 @@ test("posts with the trimmed caption and today's date, then opens the album", as
 
 test('refuses a caption of more than 300 characters', async () => {
   const { server } = await renderPostScreen();
-  await typeCaption('a'.repeat(301));
+  await enterText('Caption', 'a'.repeat(301));
   await postPhoto();
   expect(screen.getByText('Use 300 characters or fewer')).toBeOnTheScreen();
   expect(getMemoryBodies(server)).toEqual([]);
@@ -90,7 +81,7 @@ test('can post when the trips failed to load', async () => {
 test('disables posting offline and keeps the caption', async () => {
   const { services } = await renderPostScreen();
   await pressControl('Library');
-  await typeCaption('Hills');
+  await enterText('Caption', 'Hills');
   act(() => services.connectivity.setIsOnline(false));
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(getButton('Post')).toBeDisabled();
@@ -100,7 +91,7 @@ test('disables posting offline and keeps the caption', async () => {
 test('restores the caption and the media after a restart', async () => {
   const { services } = await renderPostScreen();
   await pressControl('Library');
-  await typeCaption('Hills');
+  await enterText('Caption', 'Hills');
   screen.unmount();
   await renderPostScreen({ services });
   expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Hills');

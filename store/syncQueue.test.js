@@ -7,13 +7,11 @@ import {
   createCountryState,
   createPartnerTurnState,
 } from '../__tests__/support/fixtures';
-import { advanceTime, refetchQuery, startStore } from '../__tests__/support/startStore';
+import { advanceTime, signInAs, startStore } from '../__tests__/support/startStore';
 import { selectOwnerKey } from './account';
 import { signOut } from './authentication';
 import { selectCountryProgress } from './countryProgress';
 import { connectivityChanged } from './device';
-import { sessionEnded } from './lifecycle';
-import { sessionStarted } from './session';
 import { scratchQueued, selectPendingScratches } from './syncQueue';
 
 const SCRATCH_ROUTE = 'PUT /scratch/IT';
@@ -31,13 +29,6 @@ async function startWithOfflineScratch() {
   queueScratch(context.store);
   await advanceTime();
   return context;
-}
-
-async function signInAs({ store, server }, me) {
-  store.dispatch(sessionEnded());
-  server.routes['GET /me'] = me;
-  store.dispatch(sessionStarted('second-token'));
-  await refetchQuery(store, 'getMe');
 }
 
 function getSentBodies(server) {

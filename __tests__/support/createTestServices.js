@@ -1,6 +1,6 @@
 import { createPushFake } from '../../dev/push-fake';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const entries = new Map();
   return {
     getItem: async (key) => entries.get(key) ?? null,

@@ -4,6 +4,16 @@ export function createErrorResponse(status, code) {
   return new Response(JSON.stringify({ code, message: code }), { status });
 }
 
+/** A route that answers with `result` after `delayMs`. */
+export function respondAfter(delayMs, result) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, result));
+}
+
+/** A route that never answers. */
+export function withholdResponse() {
+  return new Promise(() => {});
+}
+
 function installFakeWebSocket() {
   const sockets = [];
   global.WebSocket = class FakeWebSocket {

@@ -30,7 +30,7 @@ export const UNPAIRED_ME = {
 
 export const PAIRED_ME = { ...UNPAIRED_ME, couple: COUPLE, partner: SAM };
 
-export const FINISH_TIME = '2026-02-01T12:00:00Z';
+const FINISH_TIME = '2026-02-01T12:00:00Z';
 
 export function createCountryState(iso2, overrides) {
   return {
@@ -68,6 +68,17 @@ export function createOpenState(iso2, overrides) {
     myFinishedAt: FINISH_TIME,
     openedAt: FINISH_TIME,
     isCelebrated: true,
+    ...overrides,
+  };
+}
+
+export function createDissolvedCouple(overrides) {
+  return {
+    id: COUPLE.id,
+    partnerName: SAM.displayName,
+    dissolvedAt: '2099-03-01T12:00:00',
+    isDissolvedByMe: false,
+    restorableUntil: '2099-03-31T12:00:00',
     ...overrides,
   };
 }

@@ -106,3 +106,7 @@ export function createPostingServices() {
     },
   });
 }
+
+export function getMemoryBodies(server) {
+  return server.getRequests('POST /memories').map(({ body }) => body);
+}

@@ -1,7 +1,12 @@
 import { api } from '../../store/api';
 import { createStore } from '../../store/createStore';
+import { sessionEnded } from '../../store/lifecycle';
+import { sessionStarted } from '../../store/session';
 import { createTestServices } from './createTestServices';
 import { installFakeServer } from './fakeServer';
+
+/** Longer than all the retries of one request. */
+export const BACKOFF_DURATION_MS = 10_000;
 
 /** Runs the promises and timers that are due within `durationMs`. */
 export function advanceTime(durationMs = 50) {
@@ -23,4 +28,12 @@ export async function startStore({ routes, services = createTestServices() } = {
   await refetchQuery(store, 'getMe');
   await refetchQuery(store, 'listCountryStates');
   return { store, server, services };
+}
+
+/** Ends the session as a 401 does, and starts one for the account `me`. */
+export async function signInAs({ store, server }, me) {
+  store.dispatch(sessionEnded());
+  server.routes['GET /me'] = me;
+  store.dispatch(sessionStarted('second-token'));
+  await refetchQuery(store, 'getMe');
 }
