@@ -20,22 +20,29 @@ func (h *handlers) RequestPasscode(ctx context.Context, request RequestPasscodeR
 	if err != nil {
 		return nil, err
 	}
-	passcode, err := h.Store.CreatePasscode(ctx, email, getClientNetwork(ctx))
-	if err != nil {
-		return nil, err
-	}
+	// A client that disconnects must not abort the delivery, or its e-mail could arrive with a
+	// passcode that was never stored.
+	deliveryCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
+	defer cancel()
+	err = h.Store.DeliverPasscode(deliveryCtx, email, getClientNetwork(ctx), func(passcode string) error {
+		return h.sendPasscode(deliveryCtx, email, passcode)
+	})
+	return RequestPasscode204Response{}, err
+}
+
+func (h *handlers) sendPasscode(ctx context.Context, email, passcode string) error {
 	message, err := mail.ComposePasscode(email, passcode, store.PasscodeLifetime)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	err = h.MailSender.Send(ctx, message)
 	if errors.Is(err, mail.ErrRecipientRejected) {
-		return nil, errInvalidEmail
+		return errInvalidEmail
 	}
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", errMailUnavailable, err)
+		return fmt.Errorf("%w: %w", errMailUnavailable, err)
 	}
-	return RequestPasscode204Response{}, nil
+	return nil
 }
 
 func (h *handlers) VerifyPasscode(ctx context.Context, request VerifyPasscodeRequestObject) (VerifyPasscodeResponseObject, error) {

@@ -146,6 +146,16 @@ func TestFailedPasscodeDeliveryIsReported(t *testing.T) {
 	server.NewClient().Send("POST", "/auth/code", JSON{"email": email}).RequireError(503, api.ErrorCodeUnavailable)
 }
 
+func TestFailedDeliveriesDoNotCountAgainstAddress(t *testing.T) {
+	server := startServer(t)
+	server.Mail.SetFailure(errors.New("connection refused"))
+	for range server.Config.Store.PasscodeSendsPerEmail {
+		server.NewClient().Send("POST", "/auth/code", JSON{"email": email}).RequireError(503, api.ErrorCodeUnavailable)
+	}
+	server.Mail.SetFailure(nil)
+	server.VerifyPasscode(email, server.RequestPasscode(email)).RequireSuccess()
+}
+
 func TestRejectedRecipientIsReportedAsInvalidEmail(t *testing.T) {
 	server := startServer(t)
 	server.Mail.SetFailure(mail.ErrRecipientRejected)

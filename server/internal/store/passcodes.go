@@ -3,6 +3,7 @@ package store
 import (
 	"context"
 	"crypto/hmac"
+	"errors"
 	"time"
 
 	"gorm.io/gorm"
@@ -28,21 +29,25 @@ type passcode struct {
 	ExpiresAt    time.Time
 }
 
-// CreatePasscode returns a new passcode for a normalized email, which replaces any earlier one.
-func (s *Store) CreatePasscode(ctx context.Context, email, clientNetwork string) (string, error) {
+// DeliverPasscode passes a new passcode for a normalized email to send, and then replaces any earlier
+// one. If send fails, the earlier passcode stays valid and the attempt counts only against the IP limit.
+func (s *Store) DeliverPasscode(ctx context.Context, email, clientNetwork string, send func(code string) error) error {
 	ipLimit := rateLimit{action: "passcodes per IP address", maxCount: s.options.PasscodeSendsPerIP, window: time.Hour}
 	if err := s.consumeRateLimit(ctx, s.db, ipLimit, clientNetwork); err != nil {
-		return "", err
+		return err
 	}
 	emailLimit := rateLimit{action: "passcodes per email", maxCount: s.options.PasscodeSendsPerEmail, window: time.Hour}
 	if err := s.consumeRateLimit(ctx, s.db, emailLimit, email); err != nil {
-		return "", err
+		return err
 	}
 	code, err := generateRandomCode(passcodeAlphabet, passcodeLength)
 	if err != nil {
-		return "", err
+		return err
 	}
-	return code, gorm.G[passcode](s.db, replaceOnConflict).Create(ctx, &passcode{
+	if err := send(code); err != nil {
+		return errors.Join(err, s.refundRateLimit(ctx, emailLimit, email))
+	}
+	return gorm.G[passcode](s.db, replaceOnConflict).Create(ctx, &passcode{
 		EmailHash: s.computeHash(email),
 		CodeHash:  s.computePasscodeHash(email, code),
 		ExpiresAt: s.now().Add(PasscodeLifetime),

@@ -67,3 +67,11 @@ func (s *Store) consumeRateLimit(ctx context.Context, db *gorm.DB, limit rateLim
 	}
 	return nil
 }
+
+// refundRateLimit reverses one consumeRateLimit.
+func (s *Store) refundRateLimit(ctx context.Context, limit rateLimit, subject string) error {
+	_, err := gorm.G[rateCounter](s.db).
+		Where("subject_hash = ? AND action = ? AND event_count > 0", s.computeHash(subject), limit.action).
+		Update(ctx, "event_count", gorm.Expr("event_count - 1"))
+	return err
+}
