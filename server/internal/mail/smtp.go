@@ -10,6 +10,8 @@ import (
 	netmail "net/mail"
 	"net/smtp"
 	"net/textproto"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,9 +19,13 @@ import (
 )
 
 const (
-	sendTimeout             = 10 * time.Second
-	minPermanentFailureCode = 500
+	sendTimeout = 10 * time.Second
+	// policyStatusPrefix starts the enhanced status code of a refusal to relay or to trust the sender (RFC 3463).
+	policyStatusPrefix = "5.7."
 )
+
+// badAddressCodes are the replies to RCPT for a malformed or unknown address.
+var badAddressCodes = []int{501, 550, 551, 553}
 
 // The values of SMTP_SECURITY.
 const (
@@ -100,7 +106,7 @@ func (s *SMTPSender) transmitMessage(ctx context.Context, to string, content io.
 		return err
 	}
 	if err := client.Rcpt(to); err != nil {
-		if reply, isReply := errors.AsType[*textproto.Error](err); isReply && reply.Code >= minPermanentFailureCode {
+		if reply, isReply := errors.AsType[*textproto.Error](err); isReply && isBadAddressReply(reply) {
 			return fmt.Errorf("%w with code %d", ErrRecipientRejected, reply.Code)
 		}
 		return err
@@ -118,6 +124,11 @@ func (s *SMTPSender) transmitMessage(ctx context.Context, to string, content io.
 	// The server has accepted the message, so a failed QUIT is not a failed delivery.
 	_ = client.Quit()
 	return nil
+}
+
+// isBadAddressReply is false for a permanent failure that the operator has to fix, such as missing credentials.
+func isBadAddressReply(reply *textproto.Error) bool {
+	return slices.Contains(badAddressCodes, reply.Code) && !strings.HasPrefix(reply.Msg, policyStatusPrefix)
 }
 
 func (s *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error) {

@@ -84,6 +84,13 @@ func TestTemporaryRecipientFailureIsNoRejection(t *testing.T) {
 	assert.EqualError(t, sender.Send(t.Context(), mail.Message{To: "ana@example.com"}), "SMTP server replied with code 450")
 }
 
+func TestRefusalToRelayIsNoRejectionOfRecipient(t *testing.T) {
+	for _, reply := range []string{"530 authentication required", "554 5.7.1 relay access denied", "550 5.7.1 unable to relay"} {
+		sender := createSender(t, startScriptedServer(t, "250 hello", "250 sender ok", reply), mail.SecurityNone)
+		assert.EqualError(t, sender.Send(t.Context(), mail.Message{To: "ana@example.com"}), "SMTP server replied with code "+reply[:3])
+	}
+}
+
 func TestUnknownSecurityModeIsRefused(t *testing.T) {
 	_, err := mail.NewSMTPSender(mail.SMTPConfig{Address: "localhost:587", From: "hello@example.com", Security: "ssl"})
 	assert.ErrorContains(t, err, "SMTP_SECURITY")
