@@ -38,8 +38,10 @@ func (w Worker) Run(ctx context.Context) error {
 	mux := asynq.NewServeMux()
 	for taskType, job := range w.Jobs {
 		mux.HandleFunc(taskType, w.newHandler(job, runCounter))
-		// The next scheduled run is the retry.
-		task := asynq.NewTask(taskType, nil, asynq.Queue(w.QueueName), asynq.Unique(job.Interval), asynq.MaxRetry(0))
+		// The next scheduled run is the retry. Without the timeout, runs of a job whose service hangs
+		// would overlap until they occupy every worker.
+		task := asynq.NewTask(taskType, nil,
+			asynq.Queue(w.QueueName), asynq.Unique(job.Interval), asynq.Timeout(job.Interval), asynq.MaxRetry(0))
 		if _, err := scheduler.Register("@every "+job.Interval.String(), task); err != nil {
 			return fmt.Errorf("schedule %s: %w", taskType, err)
 		}

@@ -20,6 +20,19 @@ import (
 )
 
 func TestWorkerKeepsRunningJobOnScheduleAfterFailure(t *testing.T) {
+	waitForSecondRun(t, func(context.Context) error { return errors.New("storage is down") })
+}
+
+func TestHangingJobReleasesItsWorker(t *testing.T) {
+	waitForSecondRun(t, func(ctx context.Context) error {
+		<-ctx.Done()
+		return ctx.Err()
+	})
+}
+
+// waitForSecondRun schedules run on a Worker with a concurrency of 1.
+func waitForSecondRun(t *testing.T, run func(context.Context) error) {
+	t.Parallel()
 	options, err := redis.ParseURL(servertest.GetRedisURL())
 	require.NoError(t, err)
 	client := redis.NewClient(options)
@@ -28,14 +41,14 @@ func TestWorkerKeepsRunningJobOnScheduleAfterFailure(t *testing.T) {
 	defer func() { assert.NoError(t, asynq.NewInspectorFromRedisClient(client).DeleteQueue(queueName, true)) }()
 
 	var runCount atomic.Int32
-	failingJob := jobs.Job{Interval: time.Second, Run: func(context.Context) error {
+	job := jobs.Job{Interval: 2 * time.Second, Run: func(ctx context.Context) error {
 		runCount.Add(1)
-		return errors.New("storage is down")
+		return run(ctx)
 	}}
 	worker := jobs.Worker{
 		RedisOptions: *options,
 		QueueName:    queueName,
-		Jobs:         map[string]jobs.Job{"failing_job": failingJob},
+		Jobs:         map[string]jobs.Job{"test_job": job},
 		Logger:       slog.New(slog.DiscardHandler),
 		Registerer:   prometheus.NewRegistry(),
 	}
