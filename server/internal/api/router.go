@@ -82,7 +82,7 @@ func NewRouter(config Config, dependencies Dependencies) (*gin.Engine, error) {
 		HandlerErrorFunc:         abortWithError,
 		ResponseErrorHandlerFunc: abortConnection,
 	})
-	RegisterHandlersWithOptions(router.Group("", h.newAuthenticator(operations), operations.validateRequest), strictHandler, GinServerOptions{
+	RegisterHandlersWithOptions(router.Group("", h.newAuthenticator(operations), checkRequestBody, operations.validateRequest), strictHandler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithBindingError(c, err) },
 	})
 	return router, nil

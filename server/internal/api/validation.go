@@ -3,8 +3,6 @@ package api
 import (
 	"errors"
 	"fmt"
-	"net/http"
-	"strconv"
 	"strings"
 	"time"
 
@@ -18,9 +16,8 @@ import (
 )
 
 const (
-	// MaxBodyBytes is the size limit of a request body.
-	MaxBodyBytes = 64 << 10
-	minDateYear  = 1900
+	minDateYear = 1900
+	maxDateYear = 2100
 )
 
 var (
@@ -66,9 +63,6 @@ func (o operationIndex) isPublic(c *gin.Context) bool {
 }
 
 func (o operationIndex) validateRequest(c *gin.Context) {
-	if c.Request.Body != http.NoBody {
-		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, MaxBodyBytes)
-	}
 	pathParams := make(map[string]string, len(c.Params))
 	for _, param := range c.Params {
 		pathParams[param.Key] = param.Value
@@ -87,9 +81,6 @@ func (o operationIndex) validateRequest(c *gin.Context) {
 
 // describeValidationError names the field and the reason. The library's own text has the user's value.
 func describeValidationError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return apperror.New(apperror.BodyTooLarge, "body: must be at most %d bytes", MaxBodyBytes)
-	}
 	field, reason := "body", "must be a JSON object with Content-Type application/json"
 	if requestError, isRequestError := errors.AsType[*openapi3filter.RequestError](err); isRequestError && requestError.Parameter != nil {
 		field, reason = requestError.Parameter.Name, "is missing or malformed"
@@ -126,8 +117,8 @@ func validateUUID(value string) error {
 }
 
 func validateDate(value string) error {
-	if date, err := time.Parse(time.DateOnly, value); err != nil || date.Year() < minDateYear {
-		return errors.New("must be a YYYY-MM-DD date from " + strconv.Itoa(minDateYear) + " on")
+	if date, err := time.Parse(time.DateOnly, value); err != nil || date.Year() < minDateYear || date.Year() > maxDateYear {
+		return fmt.Errorf("must be a YYYY-MM-DD date in the years %d to %d", minDateYear, maxDateYear)
 	}
 	return nil
 }
