@@ -8,6 +8,7 @@ import (
 	"math"
 	"net"
 	"net/http"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -18,12 +19,12 @@ import (
 	"twofoil/server/internal/media"
 )
 
-const (
-	// statusClientClosedRequest is nginx's status for a client that left before the response.
-	statusClientClosedRequest = 499
-	// operatorInterventionClass is the SQLSTATE class of a PostgreSQL shutdown or cancellation.
-	operatorInterventionClass = "57"
-)
+// statusClientClosedRequest is nginx's status for a client that left before the response.
+const statusClientClosedRequest = 499
+
+// transientSQLStateClasses are connection exception, transaction rollback (a deadlock), insufficient
+// resources (too many connections) and operator intervention (a shutdown).
+var transientSQLStateClasses = []string{"08", "40", "53", "57"}
 
 var errMailUnavailable = errors.New("e-mail delivery failed")
 
@@ -88,7 +89,7 @@ func abortConnection(c *gin.Context, err error) {
 
 func isDependencyFailure(err error) bool {
 	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
-		return strings.HasPrefix(postgresError.Code, operatorInterventionClass)
+		return slices.ContainsFunc(transientSQLStateClasses, func(class string) bool { return strings.HasPrefix(postgresError.Code, class) })
 	}
 	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkError := errors.AsType[net.Error](err)
