@@ -22,7 +22,6 @@ export const api = generatedApi.enhanceEndpoints({
     putScratch: invalidateOnSuccess('states'),
     deleteScratch: { invalidatesTags: ['states'] },
     askPartner: { invalidatesTags: ['states'] },
-    markCountriesCelebrated: invalidateOnSuccess('states'),
     listNotifications: { providesTags: ['notifications'] },
 
     listTrips: { providesTags: ['trips'] },

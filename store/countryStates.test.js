@@ -1,3 +1,4 @@
+import { respondAfter, withholdResponse } from '../__tests__/support/fakeServer';
 import {
   COUPLE,
   PAIRED_ME,
@@ -16,10 +17,10 @@ const OPEN_ITALY_ROUTES = {
 
 test('reads the map from storage when the server does not answer', async () => {
   const { services } = await startStore({ routes: OPEN_ITALY_ROUTES });
-  const hang = () => new Promise(() => {});
+
   const { store } = await startStore({
     services,
-    routes: { 'GET /me': hang, 'GET /states': hang },
+    routes: { 'GET /me': withholdResponse, 'GET /states': withholdResponse },
   });
   expect(selectOpenIso2s(store.getState())).toEqual(['IT']);
 });
@@ -41,8 +42,7 @@ test('keeps a write over a read that started before it', async () => {
   const { store, server } = await startStore({
     routes: { 'PUT /scratch/IT': createPartnerTurnState('IT') },
   });
-  server.routes['GET /states'] = () =>
-    new Promise((resolve) => setTimeout(resolve, 1000, { states: [] }));
+  server.routes['GET /states'] = respondAfter(1000, { states: [] });
   await refetchQuery(store, 'listCountryStates');
 
   store.dispatch(sendMutation('putScratch', { iso2: 'IT', body: {} }));
@@ -55,4 +55,24 @@ test('does not celebrate again before the server has heard of it', async () => {
   const { store } = await startStore({ routes: OPEN_ITALY_ROUTES });
   store.dispatch(countriesCelebrated(['IT']));
   expect(selectUncelebratedIso2s(store.getState())).toEqual([]);
+});
+
+test('reports a celebration once while the states still lack it', async () => {
+  const { store, server } = await startStore({ routes: OPEN_ITALY_ROUTES });
+  store.dispatch(countriesCelebrated(['IT']));
+  await advanceTime(1000);
+
+  expect(server.getRequests('POST /states/celebrated')).toHaveLength(1);
+});
+
+test("ignores the previous couple's late response", async () => {
+  const { store, server } = await startStore({
+    routes: { 'PUT /scratch/IT': respondAfter(1000, createOpenState('IT')) },
+  });
+  store.dispatch(sendMutation('putScratch', { iso2: 'IT', body: {} })).catch(() => {});
+  server.routes['GET /me'] = { ...PAIRED_ME, couple: { ...COUPLE, id: 'couple-2' } };
+  await refetchQuery(store, 'getMe');
+  await advanceTime(1000);
+
+  expect(selectStatusByIso2(store.getState())).toEqual({});
 });

@@ -25,7 +25,8 @@ async function syncNextScratch({ dispatch, getState, delay }) {
   dispatch(scratchDequeued({ ownerKey, iso2, ...pendingScratch }));
 }
 
-// A failure needs no handling: the next read of the states calls this again.
+// A failure needs no handling: the next read of the states calls this again. The request therefore
+// invalidates no tag, or a read that still lacks the change would repeat it without end.
 function syncCelebrations(_action, { dispatch, getState }) {
   const serverStates = selectServerStates(getState());
   const iso2s = selectCelebratedIso2s(getState()).filter(
