@@ -1,14 +1,12 @@
-import { createErrorResponse } from '../__tests__/support/fakeServer';
+import { createErrorResponse, respondAfter } from '../__tests__/support/fakeServer';
 import { PAIRED_ME, UNPAIRED_ME } from '../__tests__/support/fixtures';
-import { advanceTime, startStore } from '../__tests__/support/startStore';
+import { BACKOFF_DURATION_MS, advanceTime, startStore } from '../__tests__/support/startStore';
 import { selectUser } from './account';
 import { api } from './api';
 import { connectivityChanged, selectIsOnline } from './device';
 import { sessionEnded } from './lifecycle';
 import { selectIsSignedIn, sessionStarted } from './session';
 import { selectIsPairingRequested } from './ui';
-
-const BACKOFF_DURATION_MS = 10_000;
 
 async function listTrips(store) {
   const request = store.dispatch(api.endpoints.listTrips.initiate({}));
@@ -19,10 +17,6 @@ async function listTrips(store) {
 function switchAccount(store) {
   store.dispatch(sessionEnded());
   store.dispatch(sessionStarted('second-token'));
-}
-
-function respondAfter(delayMs, result) {
-  return () => new Promise((resolve) => setTimeout(resolve, delayMs, result));
 }
 
 test('retries a 5xx until it succeeds', async () => {
@@ -52,6 +46,15 @@ test('requests Pairing on couple_required', async () => {
   server.routes['GET /me'] = UNPAIRED_ME;
   await listTrips(store);
   expect(selectIsPairingRequested(store.getState())).toBe(true);
+});
+
+test('does not request Pairing for the next account when the session ends meanwhile', async () => {
+  const routes = { 'GET /trips': () => createErrorResponse(403, 'couple_required') };
+  const { store, server } = await startStore({ routes });
+  server.routes['GET /me'] = () => createErrorResponse(401, 'unauthorized');
+  await listTrips(store);
+
+  expect(selectIsPairingRequested(store.getState())).toBe(false);
 });
 
 test('counts a successful request as being online', async () => {

@@ -1,7 +1,7 @@
 import { selectOwnerKey } from './account';
 import { sendMutation } from './api';
 import { ownedDataDiscarded, sessionEnded } from './lifecycle';
-import { sessionStarted, tokenRefreshed } from './session';
+import { selectIsSignedIn, sessionStarted, tokenRefreshed } from './session';
 
 export function restoreSession() {
   return async (dispatch, _getState, { services }) => {
@@ -28,12 +28,9 @@ export function refreshSession() {
   };
 }
 
-// The server closes the socket as it revokes the session, which can end the session here before
-// the response arrives. The owner key is therefore read first.
-function endSessionAfter(sendRequest) {
-  return async (dispatch, getState) => {
-    const ownerKey = selectOwnerKey(getState());
-    await sendRequest(dispatch);
+// `ownerKey` is read before the request, because a 401 can end the session while it is in flight.
+function endSession(ownerKey) {
+  return (dispatch) => {
     if (ownerKey) dispatch(ownedDataDiscarded(ownerKey));
     dispatch(sessionEnded());
   };
@@ -41,9 +38,24 @@ function endSessionAfter(sendRequest) {
 
 /** Signing out also works offline: the token is deleted from the phone and left to expire. */
 export function signOut() {
-  return endSessionAfter((dispatch) => dispatch(sendMutation('deleteSession')).catch(() => null));
+  return async (dispatch, getState) => {
+    const ownerKey = selectOwnerKey(getState());
+    await dispatch(sendMutation('deleteSession')).catch(() => null);
+    dispatch(endSession(ownerKey));
+  };
 }
 
+/** Rejects unless the server has confirmed the deletion. */
 export function deleteAccount() {
-  return endSessionAfter((dispatch) => dispatch(sendMutation('deleteMe')));
+  return async (dispatch, getState) => {
+    const ownerKey = selectOwnerKey(getState());
+    try {
+      await dispatch(sendMutation('deleteMe'));
+    } catch (error) {
+      // After a lost response the retry gets a 401, and no later session can reach the owned data.
+      if (!selectIsSignedIn(getState())) dispatch(endSession(ownerKey));
+      throw error;
+    }
+    dispatch(endSession(ownerKey));
+  };
 }

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 // Data on the phone is of two kinds. Cached data is a copy of the server's and belongs to whoever
-// is signed in. Owned data (queued scratches, wiped areas, unposted media) exists only here and
+// is signed in. Owned data (queued scratches, cleared areas, unposted media) exists only here and
 // is stored under an owner key, so it outlasts a 401 and never reaches another user or couple.
 
 /** The user signed out, was deleted, or got a 401. */

@@ -3,11 +3,12 @@ import { getErrorCode } from '../utils/api/errors';
 import { selectCoupleId, selectIsPaired, selectUser } from './account';
 import { api } from './api';
 import { cacheCleared, getOwnerKey, ownedDataDiscarded, sessionEnded } from './lifecycle';
+import { selectIsSignedIn } from './session';
 import { pairingRequested } from './ui';
 
 const ACCOUNT_REFETCH_TIMEOUT_MS = 15_000;
 
-async function handleRequestError({ payload: error }, { dispatch, condition }) {
+async function handleRequestError({ payload: error }, { dispatch, getState, condition }) {
   const errorCode = getErrorCode(error);
   if (error.status === 401) dispatch(sessionEnded());
   if (errorCode === 'couple_required' || errorCode === 'couple_mismatch') {
@@ -17,7 +18,8 @@ async function handleRequestError({ payload: error }, { dispatch, condition }) {
 
   // Pairing closes itself while the stored account still has a partner.
   const isUnpaired = (_action, state) => !selectIsPaired(state);
-  if (await condition(isUnpaired, ACCOUNT_REFETCH_TIMEOUT_MS)) dispatch(pairingRequested());
+  const isConfirmed = await condition(isUnpaired, ACCOUNT_REFETCH_TIMEOUT_MS);
+  if (isConfirmed && selectIsSignedIn(getState())) dispatch(pairingRequested());
 }
 
 function getEndedCoupleId(state, previousState) {
