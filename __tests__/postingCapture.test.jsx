@@ -1,14 +1,10 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { createErrorResponse } from './support/fakeServer';
-import {
-  getButton,
-  getMemoryBodies,
-  pressControl,
-  renderPostScreen,
-  setAppState,
-} from './support/postingScreen';
+import { renderPostScreen } from './support/postingScreen';
+import { getMemoryBodies } from './support/postingServices';
 import { advanceApp } from './support/renderApp';
+import { emitInvalidation, getButton, pressControl, setAppState } from './support/screenActions';
 
 let server;
 let services;
@@ -53,8 +49,7 @@ describe('voice recorder', () => {
   test('keeps the note when the session ends during the recording', async () => {
     await recordFor(2000);
     server.routes['GET /me'] = () => createErrorResponse(401, 'unauthorized');
-    act(() => server.emitEvent({ type: 'invalidate', resources: ['me'] }));
-    await advanceApp();
+    await emitInvalidation(server, 'me');
     await advanceApp();
     expect(screen).toHavePathname('/sign-in');
     expect([...services.pendingFiles.paths]).toEqual([expect.stringMatching(/\.m4a$/)]);
@@ -115,6 +110,19 @@ describe('camera', () => {
     await startVideo();
     await setAppState('background');
     expect(getButton('Done, 1 in your draft')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['removes a photo that is in the library at once', async () => true, false],
+    ['asks before deleting a photo that the library refused', async () => false, true],
+    ['asks before deleting a photo that failed to save', () => Promise.reject(new Error()), true],
+  ])('%s', async (_name, saveToLibrary, isKept) => {
+    services.mediaLibrary.saveToLibrary.mockImplementation(saveToLibrary);
+    await pressControl('Camera');
+    await pressControl('Take photo');
+    await pressControl('Back');
+    await pressControl('Remove photo 1');
+    expect(services.pendingFiles.paths.size > 0).toBe(isKept);
   });
 
   test('offers another try when the camera does not start', async () => {

@@ -19,10 +19,6 @@ function getTileSize(tileCount, rowWidth) {
   return { width: side, height: side };
 }
 
-function isOnlyCopy({ kind, isLibrarySaveRefused }) {
-  return kind === 'voice' || isLibrarySaveRefused;
-}
-
 /** The draft's `items`, and a placeholder for each of the `importCount` files being prepared. */
 export default function DraftItems({ ownerKey, items, importCount }) {
   const dispatch = useDispatch();
@@ -40,7 +36,7 @@ export default function DraftItems({ ownerKey, items, importCount }) {
   }
 
   function requestRemoval(item) {
-    if (isOnlyCopy(item)) setItemToConfirm(item);
+    if (item.isOnlyCopy) setItemToConfirm(item);
     else removeItem(item);
   }
 

@@ -14,6 +14,11 @@ import { itemAdded, itemUpdated, pickerTargetChanged } from './slice';
 
 const UNREADABLE_REASON = "It couldn't be read, or your phone's storage is full.";
 
+// A file that remains is in the cache directory, which the system clears.
+function discardSource({ uri }, pendingFiles) {
+  return pendingFiles.deleteTemporaryFile(uri).catch(() => {});
+}
+
 /** Resolves to the new draft item, or to null if its owner's data was discarded meanwhile. */
 function storeSource({ ownerKey, iso2 }, source) {
   return async (dispatch, getState, { services }) => {
@@ -32,8 +37,8 @@ function storeSource({ ownerKey, iso2 }, source) {
       await pendingFiles.deleteDirectory(getItemDirectory(ownerKey, id));
       return null;
     }
-    const { kind, takenAt } = source;
-    const item = { id, iso2, kind, takenAt, mediaPath, thumbnailPath, ...metadata };
+    const { kind, takenAt, isCapture: isOnlyCopy } = source;
+    const item = { id, iso2, kind, takenAt, isOnlyCopy, mediaPath, thumbnailPath, ...metadata };
     dispatch(itemAdded({ ownerKey, item }));
     return item;
   };
@@ -51,7 +56,7 @@ function importPickedSource(target, source) {
       return UNREADABLE_REASON;
     } finally {
       dispatch(importFinished());
-      await pendingFiles.deleteTemporaryFile(source.uri);
+      await discardSource(source, pendingFiles);
     }
   };
 }
@@ -92,14 +97,14 @@ export function resumeInterruptedPick() {
   };
 }
 
-/** A refusal or failure is noted on the item and never blocks the post. */
+/** The item keeps `isOnlyCopy` until this succeeds. A refusal or failure never blocks the post. */
 export function saveItemToLibrary(ownerKey, { id, mediaPath }) {
   return async (dispatch, _getState, { services: { mediaLibrary, pendingFiles } }) => {
-    const setIsRefused = (isLibrarySaveRefused) =>
-      dispatch(itemUpdated({ ownerKey, id, changes: { isLibrarySaveRefused } }));
+    const updateItem = (changes) => dispatch(itemUpdated({ ownerKey, id, changes }));
     try {
-      setIsRefused(false);
-      setIsRefused(!(await mediaLibrary.saveToLibrary(await pendingFiles.getFileUri(mediaPath))));
+      updateItem({ isLibrarySaveRefused: false });
+      const isSaved = await mediaLibrary.saveToLibrary(await pendingFiles.getFileUri(mediaPath));
+      updateItem(isSaved ? { isOnlyCopy: false } : { isLibrarySaveRefused: true });
     } catch {
       dispatch(toastShown("This couldn't be saved to your phone's photos"));
     }
@@ -121,6 +126,6 @@ export function addCapture(target, capture) {
     if (item && belongsInLibrary) await dispatch(saveItemToLibrary(target.ownerKey, item));
     // Without a draft item, the library is the only place left for the capture.
     if (!item && belongsInLibrary) await mediaLibrary.saveToLibrary(source.uri).catch(() => false);
-    await pendingFiles.deleteTemporaryFile(source.uri);
+    await discardSource(source, pendingFiles);
   };
 }

@@ -1,10 +1,6 @@
+import { createDeferred } from '../../__tests__/support/createDeferred';
 import { PHOTO_SOURCE, VIDEO_SOURCE } from '../../__tests__/support/postingServices';
-import {
-  OWNER_KEY,
-  TARGET,
-  createDeferred,
-  startPostingStore,
-} from '../../__tests__/support/postingStore';
+import { OWNER_KEY, TARGET, startPostingStore } from '../../__tests__/support/postingStore';
 import { advanceTime } from '../../__tests__/support/startStore';
 import { ownedDataDiscarded } from '../lifecycle';
 import { selectToast } from '../ui';
@@ -63,6 +59,13 @@ describe('picking from the library', () => {
     services.mediaEncoder.extractVideoFrame.mockRejectedValue(new Error('corrupt'));
     expect(await pickSources(VIDEO_SOURCE, PHOTO_SOURCE)).toHaveLength(1);
     expect(getItems()).toMatchObject([{ kind: 'photo' }]);
+    expect(selectImportCount(store.getState())).toBe(0);
+  });
+
+  test("imports every file when the picker's copies cannot be deleted", async () => {
+    services.pendingFiles.deleteTemporaryFile.mockRejectedValue(new Error('read-only'));
+    await pickSources(PHOTO_SOURCE, PHOTO_SOURCE);
+    expect(getItems()).toHaveLength(2);
     expect(selectImportCount(store.getState())).toBe(0);
   });
 
