@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { createTestServices } from './support/createTestServices';
-import { createErrorResponse } from './support/fakeServer';
-import { ALEX, COUPLE, PAIRED_ME, UNPAIRED_ME } from './support/fixtures';
-import { getButton, pressControl, setAppState } from './support/postingScreen';
-import { createDissolvedCouple } from './support/profile';
+import { createErrorResponse, withholdResponse } from './support/fakeServer';
+import { ALEX, COUPLE, PAIRED_ME, UNPAIRED_ME, createDissolvedCouple } from './support/fixtures';
 import { advanceApp, renderApp } from './support/renderApp';
+import { enterText, getButton, pressControl, setAppState } from './support/screenActions';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
@@ -12,18 +11,12 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { scheme: 'twofoil', version: '1.2.3' } },
 }));
 
-const neverRespond = () => new Promise(() => {});
-
 describe('notification toggles', () => {
   const getToggle = () => screen.getByRole('switch', { name: "It's my turn" });
-
-  async function pressToggle() {
-    fireEvent.press(getToggle());
-    await advanceApp();
-  }
+  const pressToggle = () => pressControl("It's my turn", 'switch');
 
   test('shows a change before the server answers', async () => {
-    await renderApp('/profile', { routes: { 'PATCH /me': neverRespond } });
+    await renderApp('/profile', { routes: { 'PATCH /me': withholdResponse } });
     await pressToggle();
     expect(getToggle()).not.toBeChecked();
   });
@@ -37,7 +30,7 @@ describe('notification toggles', () => {
   });
 
   test('sends a second change only after the first has been answered', async () => {
-    const { server } = await renderApp('/profile', { routes: { 'PATCH /me': neverRespond } });
+    const { server } = await renderApp('/profile', { routes: { 'PATCH /me': withholdResponse } });
     await pressToggle();
     await pressToggle();
     expect(server.getRequests('PATCH /me').map(({ body }) => body)).toEqual([
@@ -96,6 +89,16 @@ describe('anniversary', () => {
     expect(getButton('Anniversary, 29 Feb 2024')).toBeOnTheScreen();
   });
 
+  test('clears a saved date', async () => {
+    const me = { ...PAIRED_ME, couple: { ...COUPLE, anniversary: '2024-02-29' } };
+    const { services, server } = await renderApp('/profile', { routes: { 'GET /me': me } });
+    await pressControl(/^Anniversary/);
+    act(() => void services.DatePicker.mock.lastCall[0].onClear());
+    await advanceApp();
+
+    expect(server.getRequests('PUT /couples/anniversary')[0].body).toEqual({ anniversary: null });
+  });
+
   test('rejects a future date without a request', async () => {
     const { services, server } = await renderApp('/profile');
     await pickAnniversary(services, '2999-01-01');
@@ -142,15 +145,10 @@ describe('Edit profile', () => {
     return app;
   }
 
-  async function typeName(name) {
-    fireEvent.changeText(screen.getByLabelText('Your name'), name);
-    await advanceApp();
-  }
-
   test('saves a trimmed name, keeps the avatar and returns to Profile', async () => {
     const user = { ...ALEX, avatarKey: 'old-key', avatarUrl: 'https://storage.example.com/old' };
     const { server } = await renderForm({ 'GET /me': { ...PAIRED_ME, user } });
-    await typeName('  Lexi ');
+    await enterText('Your name', '  Lexi ');
     await pressControl('Save');
     expect(server.getRequests('PATCH /me')[0].body).toEqual({ displayName: 'Lexi' });
     expect(screen).toHavePathname('/profile');
@@ -158,7 +156,7 @@ describe('Edit profile', () => {
 
   test('refuses a blank name', async () => {
     const { server } = await renderForm();
-    await typeName('   ');
+    await enterText('Your name', '   ');
     await pressControl('Save');
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
     expect(server.getRequests('PATCH /me')).toEqual([]);
@@ -189,7 +187,7 @@ describe('Edit profile', () => {
 
   test('asks before discarding a typed name', async () => {
     await renderForm();
-    await typeName('Lexi');
+    await enterText('Your name', 'Lexi');
     await pressControl('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

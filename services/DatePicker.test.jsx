@@ -9,11 +9,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-function Frame({ onConfirm, children }) {
+function Frame({ onConfirm, onClear, children }) {
   return (
     <>
       {children}
       <Button title="Done" onPress={onConfirm} />
+      <Button title="Clear" onPress={onClear} />
     </>
   );
 }
@@ -38,4 +39,13 @@ test('confirms the local calendar date that was picked', () => {
   render(<DatePicker initialDate="2026-09-14" Frame={Frame} onConfirm={onConfirm} />);
   pickDate(new Date(2026, 8, 20, 0, 15));
   expect(onConfirm).toHaveBeenCalledWith('2026-09-20');
+});
+
+test('reports a press of Clear', () => {
+  const onClear = jest.fn();
+  render(<DatePicker initialDate="2026-09-14" Frame={Frame} onClear={onClear} />);
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Clear'));
+  else getNativePickerProps().onNeutralButtonPress();
+
+  expect(onClear).toHaveBeenCalledTimes(1);
 });

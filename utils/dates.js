@@ -6,6 +6,10 @@ dayjs.extend(relativeTime);
 // A calendar date is a `YYYY-MM-DD` string with no time zone. Day.js reads and writes it in local
 // time, where `new Date(text)` and `toISOString()` would shift it through UTC.
 
+// The range that the API accepts.
+export const MIN_CALENDAR_DATE = '1900-01-01';
+export const MAX_CALENDAR_DATE = '2100-12-31';
+
 /** The calendar date of an instant in the phone's time zone. Defaults to today. */
 export function toCalendarDate(instant = new Date()) {
   return dayjs(instant).format('YYYY-MM-DD');

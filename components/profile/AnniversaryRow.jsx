@@ -11,7 +11,10 @@ import ListRow from '../ListRow';
 
 const FUTURE_ANNIVERSARY_ERROR = { data: { code: 'future_anniversary' } };
 
-const anniversarySchema = yup.string().test('notFuture', (date) => date <= toCalendarDate());
+const anniversarySchema = yup
+  .string()
+  .nullable()
+  .test('notFuture', (date) => date === null || date <= toCalendarDate());
 
 export default function AnniversaryRow({ isPickerOpen, onOpenPicker, onClosePicker }) {
   const dispatch = useDispatch();
@@ -43,6 +46,7 @@ export default function AnniversaryRow({ isPickerOpen, onOpenPicker, onClosePick
           value={anniversary}
           maximumDate={toCalendarDate()}
           onConfirm={saveAnniversary}
+          onClear={anniversary ? () => saveAnniversary(null) : undefined}
           onCancel={onClosePicker}
         />
       )}

@@ -6,6 +6,7 @@ export default function DatePicker({
   minimumDate,
   maximumDate,
   onConfirm,
+  onClear,
   onCancel,
   Frame,
   title,
@@ -23,7 +24,12 @@ export default function DatePicker({
   };
 
   return (
-    <Frame title={title} onConfirm={() => onConfirm(value || initialDate)} onCancel={onCancel}>
+    <Frame
+      title={title}
+      onConfirm={() => onConfirm(value || initialDate)}
+      onClear={onClear}
+      onCancel={onCancel}
+    >
       <input
         type="date"
         aria-label="Date"
