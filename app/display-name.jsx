@@ -1,20 +1,16 @@
 import { Formik } from 'formik';
-import * as yup from 'yup';
+import DisplayNameField from '../components/form/DisplayNameField';
 import SubmitButton from '../components/form/SubmitButton';
-import TextField from '../components/form/TextField';
 import OnboardingLayout from '../components/onboarding/OnboardingLayout';
 import { api } from '../store/api';
 import { getErrorMessage } from '../utils/api/errors';
-import limits from '../utils/api/generated/limits.json';
-import { displayNameSchema } from '../utils/validation';
-
-const formSchema = yup.object({ displayName: displayNameSchema });
+import { displayNameFormSchema } from '../utils/validation';
 
 export default function DisplayNameScreen() {
   const [updateMe] = api.useUpdateMeMutation();
 
   async function saveDisplayName(values, { setStatus }) {
-    const { error } = await updateMe({ body: formSchema.cast(values) });
+    const { error } = await updateMe({ body: displayNameFormSchema.cast(values) });
     if (error) setStatus({ title: getErrorMessage(error) });
   }
 
@@ -25,20 +21,12 @@ export default function DisplayNameScreen() {
     >
       <Formik
         initialValues={{ displayName: '' }}
-        validationSchema={formSchema}
+        validationSchema={displayNameFormSchema}
         onSubmit={saveDisplayName}
       >
         {({ handleSubmit }) => (
           <>
-            <TextField
-              name="displayName"
-              label="Your name"
-              lengthLimit={limits.maxLength.DisplayName}
-              autoComplete="given-name"
-              autoCapitalize="words"
-              enterKeyHint="done"
-              onSubmitEditing={() => handleSubmit()}
-            />
+            <DisplayNameField onSubmitEditing={() => handleSubmit()} />
             <SubmitButton label="Continue" />
           </>
         )}

@@ -4,21 +4,18 @@ import AppText from '../components/AppText';
 import Illustration from '../components/artwork/Illustration';
 import Button from '../components/Button';
 import Sheet from '../components/Sheet';
-import { useServices } from '../services/ServicesContext';
 import { selectPartnerName } from '../store/account';
-import { registerDeviceToken } from '../store/notifications';
+import { requestNotificationPermission } from '../store/notifications';
 import { goBack } from '../utils/navigation';
 import { SPACING } from '../utils/theme';
 
 export default function NotificationPromptSheet() {
   const dispatch = useDispatch();
-  const { notifications } = useServices();
   const partnerName = useSelector(selectPartnerName);
 
-  async function allowNotifications() {
+  function allowNotifications() {
     goBack();
-    await notifications.requestPermission();
-    dispatch(registerDeviceToken());
+    dispatch(requestNotificationPermission());
   }
 
   return (

@@ -1,13 +1,7 @@
-import { useServices } from '../services/ServicesContext';
-import Button from './Button';
+import OpenSettingsButton from './OpenSettingsButton';
 import StateMessage from './StateMessage';
 
 const EXPLANATIONS = {
-  photos: {
-    illustration: 'permissionPhotos',
-    title: 'Allow access to your photos',
-    message: 'Twofoil needs it to add and save the pictures you choose. Turn it on in Settings.',
-  },
   camera: {
     illustration: 'permissionCamera',
     title: 'Allow access to the camera',
@@ -20,12 +14,11 @@ const EXPLANATIONS = {
   },
 };
 
-/** Explains a denied `permission`: 'photos', 'camera' or 'microphone'. */
+/** Explains a denied `permission`: 'camera' or 'microphone'. */
 export default function PermissionState({ permission, children }) {
-  const { settings } = useServices();
   return (
     <StateMessage {...EXPLANATIONS[permission]}>
-      <Button label="Open settings" icon="settings" onPress={settings.openSettings} />
+      <OpenSettingsButton />
       {children}
     </StateMessage>
   );

@@ -54,6 +54,13 @@ export function registerDeviceToken() {
   };
 }
 
+export function requestNotificationPermission() {
+  return async (dispatch, _getState, { services }) => {
+    await services.notifications.requestPermission();
+    dispatch(registerDeviceToken());
+  };
+}
+
 export function registerNotificationListeners(startListening) {
   startListening({
     matcher: api.endpoints.listNotifications.matchFulfilled,

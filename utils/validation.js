@@ -20,3 +20,5 @@ export function createTextSchema(schemaName) {
 }
 
 export const displayNameSchema = createTextSchema('DisplayName').required('Enter your name');
+
+export const displayNameFormSchema = yup.object({ displayName: displayNameSchema });

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/device';
 import { SPACING, useTheme } from '../../utils/theme';
 import ErrorState from '../ErrorState';
-import RetryNotice from './RetryNotice';
+import RetryNotice from '../RetryNotice';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const PREFETCH_SCREEN_COUNT = 1.5;

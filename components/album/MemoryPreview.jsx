@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { KIND_ICONS } from '../../utils/album/memories';
 import { formatDuration } from '../../utils/dates';
+import { KIND_ICONS } from '../../utils/memoryKinds';
 import { createThemedStyles, getTint } from '../../utils/theme';
 import Icon from '../Icon';
+import MediaBadge from '../memory/MediaBadge';
 import Thumbnail from '../memory/Thumbnail';
 import Waveform from '../memory/Waveform';
-import MediaBadge from './MediaBadge';
 
 /** A memory as a picture for lists: its thumbnail or waveform, and its duration. */
 export default function MemoryPreview({ memory, badgeInset, style, children }) {

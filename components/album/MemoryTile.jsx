@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { getMemoryHref, getMemoryLabel } from '../../utils/album/memories';
 import { RADIUS } from '../../utils/theme';
 import AppPressable from '../AppPressable';
+import MediaBadge from '../memory/MediaBadge';
 import { useAuthor } from '../memory/useAuthor';
-import MediaBadge from './MediaBadge';
 import MemoryPreview from './MemoryPreview';
 
 export const TILE_MARGIN = 3;

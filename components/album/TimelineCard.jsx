@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  KIND_NAMES,
   TIMELINE_SCOPE,
   getAspectRatio,
   getMemoryHref,
   getMemoryLabel,
 } from '../../utils/album/memories';
 import { getCountry } from '../../utils/countries';
+import { KIND_LABELS } from '../../utils/memoryKinds';
 import { SPACING } from '../../utils/theme';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
@@ -41,7 +41,7 @@ function TimelineCard({ memory }) {
           <Avatar person={author.person} color={author.color} />
           <View style={styles.text}>
             <AppText variant="bodyBold" numberOfLines={2}>
-              {memory.caption ?? KIND_NAMES[memory.kind]}
+              {memory.caption ?? KIND_LABELS[memory.kind]}
             </AppText>
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {[getCountry(memory.iso2).name, memory.tripTitle].filter(Boolean).join(' · ')}

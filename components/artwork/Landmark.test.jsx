@@ -23,7 +23,7 @@ it('sizes the image in device pixels', () => {
   expect(renderLandmarkSvg({ size: 40 })).toContain(`width="${40 * PixelRatio.get()}"`);
 });
 
-it('draws the gray relief when grayscale is set', () => {
+it('draws only gray fills when grayscale is set', () => {
   const svg = renderLandmarkSvg({ grayscale: true });
 
   expect(svg).toContain(`stroke="${GRAYSCALE_OUTLINE_COLOR}"`);

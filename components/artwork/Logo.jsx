@@ -1,5 +1,5 @@
 import Illustration from './Illustration';
 
-export default function Logo({ size, style }) {
-  return <Illustration name="logo" size={size} style={style} />;
+export default function Logo({ size }) {
+  return <Illustration name="logo" size={size} />;
 }

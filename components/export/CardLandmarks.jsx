@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getCountry } from '../../utils/countries';
 import { RADIUS } from '../../utils/theme';
+import { lightColors } from '../../utils/theme/colors';
 import Landmark from '../artwork/Landmark';
 import { getLandmarkLayout } from './cardLayout';
 import CardText from './CardText';
@@ -81,6 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    backgroundColor: 'rgba(8, 26, 44, 0.32)',
+    backgroundColor: lightColors.oceanOverlay,
   },
 });

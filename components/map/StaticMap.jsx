@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { clamp, getVisibleBounds, toTransform } from '../../utils/map/camera';
+import { getVisibleBounds, toTransform } from '../../utils/map/camera';
 import { getDotPaths, getLandPaths, GRATICULE_PATH } from '../../utils/map/paths';
 import {
   doBoundsIntersect,
@@ -10,6 +10,7 @@ import {
   WORLD_HEIGHT,
   WORLD_WIDTH,
 } from '../../utils/map/world';
+import { clamp } from '../../utils/numbers';
 import Landmark from '../artwork/Landmark';
 import MapCanvas from './MapCanvas';
 

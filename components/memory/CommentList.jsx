@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { api } from '../../store/api';
 import { useNow } from '../../utils/hooks/useNow';
 import { SPACING } from '../../utils/theme';
-import DeleteDialog from '../album/DeleteDialog';
-import RetryNotice from '../album/RetryNotice';
 import AppText from '../AppText';
+import DeleteDialog from '../DeleteDialog';
+import RetryNotice from '../RetryNotice';
 import Skeleton from '../Skeleton';
 import CommentBubble from './CommentBubble';
 

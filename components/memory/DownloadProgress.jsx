@@ -1,22 +1,16 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SPACING, createThemedStyles, useTheme } from '../../utils/theme';
-import AppText from '../AppText';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles } from '../../utils/theme';
 import Button from '../Button';
-import Card from '../Card';
+import SpinnerCard from '../SpinnerCard';
 
 /** Covers the screen while a file downloads. It is not a Modal, since the share sheet follows it. */
 export default function DownloadProgress({ onCancel }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View accessibilityViewIsModal style={styles.backdrop}>
-      <Card isFloating style={styles.card}>
-        <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-        <AppText role="status" variant="bodyBold" align="center">
-          Downloading…
-        </AppText>
+      <SpinnerCard label="Downloading…">
         <Button label="Cancel" variant="secondary" isCompact onPress={onCancel} />
-      </Card>
+      </SpinnerCard>
     </View>
   );
 }
@@ -28,5 +22,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.backdrop,
   },
-  card: { minWidth: 200, gap: SPACING.md, padding: SPACING.xl },
 }));

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useServices } from '../../services/ServicesContext';
-import DeleteDialog from '../album/DeleteDialog';
 import Button from '../Button';
+import DeleteDialog from '../DeleteDialog';
 import Dialog from '../Dialog';
+import OpenSettingsButton from '../OpenSettingsButton';
 import DownloadProgress from './DownloadProgress';
 import MemoryMenu from './MemoryMenu';
 import { useAuthor } from './useAuthor';
@@ -16,7 +16,6 @@ export default function MemoryActions({
   onEditCaption,
   onDeleted,
 }) {
-  const { settings } = useServices();
   const { isMe } = useAuthor(memory.authorId);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
@@ -68,7 +67,7 @@ export default function MemoryActions({
           message="Twofoil needs it to save this memory to your phone. Turn it on in Settings."
           onClose={closeDialog}
         >
-          <Button label="Open settings" icon="settings" onPress={settings.openSettings} />
+          <OpenSettingsButton />
           <Button label="Not now" variant="secondary" onPress={closeDialog} />
         </Dialog>
       )}

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KIND_NAMES } from '../../utils/album/memories';
+import { KIND_LABELS } from '../../utils/memoryKinds';
 import { RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
 import FloatingHeader, { useHeaderOverlap } from '../album/FloatingHeader';
 import DiscardGuard from '../DiscardGuard';
@@ -76,7 +76,7 @@ export default function MemoryDetail({ memory, drafts, isCovered, onOpenViewer, 
         </View>
       </KeyboardAvoidingView>
       <FloatingHeader
-        title={KIND_NAMES[memory.kind]}
+        title={KIND_LABELS[memory.kind]}
         isOpaque={isOverContent}
         isOverMedia={memory.kind !== 'voice'}
         trailing={<IconButton icon="ellipsis-horizontal" label="More" onPress={openMenu} />}

@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getAspectRatio } from '../../utils/album/memories';
-import { clamp } from '../../utils/album/zoom';
+import { clamp } from '../../utils/numbers';
 import { RADIUS, useTheme } from '../../utils/theme';
 import { useCountryTint } from '../album/useCountryTint';
 import AppPressable from '../AppPressable';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { formatDuration } from '../../utils/dates';
+import { clamp } from '../../utils/numbers';
 
 const STEP_SEC_BY_ACTION = { increment: 5, decrement: -5 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEP_SEC_BY_ACTION).map((name) => ({ name }));
@@ -9,7 +10,7 @@ const ACCESSIBILITY_ACTIONS = Object.keys(STEP_SEC_BY_ACTION).map((name) => ({ n
 /** Turns a tap on its children, or a screen reader's adjustment, into `onSeek(positionSec)`. */
 export default function SeekArea({ positionSec, durationSec, onSeek, style, children }) {
   const [width, setWidth] = useState(1);
-  const seekTo = (targetSec) => onSeek(Math.min(Math.max(targetSec, 0), durationSec));
+  const seekTo = (targetSec) => onSeek(clamp(targetSec, 0, durationSec));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)

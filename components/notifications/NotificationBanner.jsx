@@ -14,8 +14,8 @@ import PromptCard from '../PromptCard';
 
 const BANNER_DURATION_MS = 7000;
 
-// A banner would only cover the screen that already shows its news.
-function isNewsOnScreen({ types, href }, pathname) {
+// A banner would only cover the screen that already shows its subject.
+function isSubjectOnScreen({ types, href }, pathname) {
   if (types.includes('opened')) return pathname === '/opened' || pathname === `${href}/scratch`;
   return types.includes('comment') && pathname === href;
 }
@@ -29,7 +29,7 @@ export default function NotificationBanner() {
   const partnerName = useSelector(selectPartnerName);
   const entries = useSelector(selectBannerEntries);
   const banner = useMemo(() => getNextBanner(entries, partnerName), [entries, partnerName]);
-  const isVisible = banner !== null && !isNewsOnScreen(banner, pathname);
+  const isVisible = banner !== null && !isSubjectOnScreen(banner, pathname);
 
   useEffect(() => {
     if (!banner) return undefined;

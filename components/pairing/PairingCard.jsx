@@ -9,7 +9,7 @@ import OceanBackground from '../OceanBackground';
 
 const AVATAR_SIZE = 52;
 
-/** The user beside the empty seat of their partner, above a code. */
+/** The user beside a placeholder for their partner, above a code. */
 export default function PairingCard({ children }) {
   const styles = useStyles();
   const user = useSelector(selectUser);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { itemRemoved } from '../../store/uploads/slice';
-import { KIND_LABELS } from '../../utils/posting/kinds';
+import { KIND_LABELS } from '../../utils/memoryKinds';
 import { RADIUS, SPACING } from '../../utils/theme';
 import ConfirmDialog from '../ConfirmDialog';
 import Skeleton from '../Skeleton';

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { KIND_ICONS } from '../../utils/posting/kinds';
+import { KIND_ICONS } from '../../utils/memoryKinds';
 import { RADIUS, createThemedStyles, getTint } from '../../utils/theme';
 import Icon from '../Icon';
 import { useFileUri } from './useFileUri';
@@ -13,7 +13,12 @@ export default function ItemThumbnail({ item, style }) {
     <View aria-hidden style={[styles.frame, style]}>
       <Icon name={KIND_ICONS[item.kind]} size={22} color="accent" />
       {uri && (
-        <Image source={{ uri }} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -5,13 +5,13 @@ import { useServices } from '../../services/ServicesContext';
 import { selectIsForeground } from '../../store/device';
 import { saveItemToLibrary } from '../../store/uploads/drafts';
 import { SPACING } from '../../utils/theme';
-import Button from '../Button';
 import Notice from '../Notice';
+import OpenSettingsButton from '../OpenSettingsButton';
 
 /** Explains that the captures `items` are not in the library, and saves them once allowed. */
 export default function LibraryAccessNotice({ ownerKey, items }) {
   const dispatch = useDispatch();
-  const { permissions, settings } = useServices();
+  const { permissions } = useServices();
   const isForeground = useSelector(selectIsForeground);
 
   const saveItems = useEffectEvent(() =>
@@ -30,13 +30,7 @@ export default function LibraryAccessNotice({ ownerKey, items }) {
         title="Allow access to your photos"
         message="Twofoil needs it to keep a copy of what you take on your phone. You can still post."
       />
-      <Button
-        label="Open settings"
-        icon="settings"
-        variant="secondary"
-        isCompact
-        onPress={settings.openSettings}
-      />
+      <OpenSettingsButton variant="secondary" isCompact />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { selectIsOnline } from '../../store/device';
 import { selectUploadProgress } from '../../store/uploads/activity';
 import { itemRemoved, itemRetried } from '../../store/uploads/slice';
 import { getCountry } from '../../utils/countries';
-import { KIND_LABELS } from '../../utils/posting/kinds';
+import { KIND_LABELS } from '../../utils/memoryKinds';
 import { toWholePercent } from '../../utils/text';
 import { SPACING } from '../../utils/theme';
 import AppText from '../AppText';

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/device';
+import { BYTES_PER_MEGABYTE } from '../../utils/numbers';
 import { SPACING } from '../../utils/theme';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -10,7 +11,6 @@ import ListRow from '../ListRow';
 import Notice from '../Notice';
 import ProgressBar from '../ProgressBar';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const ICON_PROPS = { icon: 'download', iconColor: 'blue' };
 
 function formatMegabytes(byteCount) {

@@ -1,8 +1,7 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
-import { SPACING, useTheme } from '../../utils/theme';
-import AppText from '../AppText';
-import Card from '../Card';
+import { useTheme } from '../../utils/theme';
+import SpinnerCard from '../SpinnerCard';
 
 /** Blocks the screen while mounted. It is a Modal, so it never shows beside another one. */
 export default function BlockingSpinner({ label }) {
@@ -11,10 +10,7 @@ export default function BlockingSpinner({ label }) {
     // Without `spinnerKey`, every render remounts the content.
     <Spinner visible spinnerKey="spinner" overlayColor={colors.backdrop}>
       <View style={styles.center}>
-        <Card role="status" aria-live="polite" style={styles.card}>
-          <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-          <AppText variant="bodyBold">{label}</AppText>
-        </Card>
+        <SpinnerCard label={label} />
       </View>
     </Spinner>
   );
@@ -22,5 +18,4 @@ export default function BlockingSpinner({ label }) {
 
 const styles = StyleSheet.create({
   center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { minWidth: 150, alignItems: 'center', gap: SPACING.md, padding: SPACING.xl },
 });

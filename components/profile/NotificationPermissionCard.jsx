@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsPaired } from '../../store/account';
 import { selectIsForeground } from '../../store/device';
-import { registerDeviceToken } from '../../store/notifications';
+import { requestNotificationPermission } from '../../store/notifications';
 import { SPACING } from '../../utils/theme';
 import AppText from '../AppText';
 import Illustration from '../artwork/Illustration';
@@ -45,9 +45,8 @@ export default function NotificationPermissionCard() {
   );
 
   async function requestPermission() {
-    await notifications.requestPermission();
+    await dispatch(requestNotificationPermission());
     setStatus(await notifications.getPermissionStatus());
-    dispatch(registerDeviceToken());
   }
 
   if (status === 'denied') {

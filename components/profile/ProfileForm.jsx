@@ -2,26 +2,22 @@ import { Formik } from 'formik';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import * as yup from 'yup';
 import { sendMutation } from '../../store/api';
 import { selectIsOnline } from '../../store/device';
 import { uploadFile } from '../../store/uploads/uploadFile';
 import { getErrorMessage } from '../../utils/api/errors';
-import limits from '../../utils/api/generated/limits.json';
 import { goBack } from '../../utils/navigation';
-import { displayNameSchema } from '../../utils/validation';
+import { displayNameFormSchema, displayNameSchema } from '../../utils/validation';
 import DiscardGuard from '../DiscardGuard';
 import Footnote from '../Footnote';
+import DisplayNameField from '../form/DisplayNameField';
 import SubmitButton from '../form/SubmitButton';
-import TextField from '../form/TextField';
 import OfflineNotice from '../OfflineNotice';
 import AvatarField from './AvatarField';
 import BlockingSpinner from './BlockingSpinner';
 
 // An upload on iOS waits for a lost connection to return, and the spinner cannot be cancelled.
 const AVATAR_UPLOAD_TIMEOUT_MS = 30_000;
-
-const formSchema = yup.object({ displayName: displayNameSchema });
 
 function getInitialValues({ displayName, avatarUrl, avatarKey }) {
   return { displayName, avatar: avatarKey && { uri: avatarUrl, key: avatarKey } };
@@ -64,20 +60,13 @@ export default function ProfileForm({ user }) {
   return (
     <Formik
       initialValues={getInitialValues(user)}
-      validationSchema={formSchema}
+      validationSchema={displayNameFormSchema}
       onSubmit={saveProfile}
     >
       {({ dirty }) => (
         <>
           <AvatarField />
-          <TextField
-            name="displayName"
-            label="Your name"
-            lengthLimit={limits.maxLength.DisplayName}
-            autoComplete="given-name"
-            autoCapitalize="words"
-            enterKeyHint="done"
-          />
+          <DisplayNameField />
           <OfflineNotice message="You can save once you're back online." />
           <SubmitButton label="Save" disabled={!isOnline} />
           <Footnote icon="mail">Signed in as {user.email}</Footnote>

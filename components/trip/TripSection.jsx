@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../utils/theme';
-import RetryNotice from '../album/RetryNotice';
 import AppText from '../AppText';
 import Button from '../Button';
+import RetryNotice from '../RetryNotice';
 import Skeleton from '../Skeleton';
 import TripCard from './TripCard';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { toCalendarDate } from '../../utils/dates';
-import { KIND_LABELS } from '../../utils/posting/kinds';
+import { KIND_LABELS } from '../../utils/memoryKinds';
 import { MAX_PICK_COUNT, getLimitViolation } from '../../utils/posting/limits';
 import { getItemDirectory, getMediaPath, getThumbnailPath } from '../../utils/posting/paths';
 import { toastShown } from '../ui';

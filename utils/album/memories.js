@@ -1,24 +1,15 @@
 import { toCalendarDate } from '../dates';
+import { EXTENSIONS_BY_CONTENT_TYPE, KIND_LABELS } from '../memoryKinds';
+import { clamp } from '../numbers';
 
 /** The `scope` route parameter of the list of all memories. A country's list uses its iso2. */
 export const TIMELINE_SCOPE = 'timeline';
 
-export const KIND_NAMES = { photo: 'Photo', video: 'Video', voice: 'Voice note' };
-export const KIND_ICONS = { photo: 'image', video: 'videocam', voice: 'mic' };
-
-const EXTENSIONS_BY_CONTENT_TYPE = {
-  'image/jpeg': 'jpg',
-  'video/mp4': 'mp4',
-  'video/quicktime': 'mov',
-  'video/webm': 'webm',
-  'audio/mp4': 'm4a',
-  'audio/webm': 'webm',
-};
 const FILE_NAME_ID_LENGTH = 8;
 
 /** "Photo by Alex: Last evening". */
 export function getMemoryLabel({ kind, caption }, authorName) {
-  const label = `${KIND_NAMES[kind]} by ${authorName}`;
+  const label = `${KIND_LABELS[kind]} by ${authorName}`;
   return caption ? `${label}: ${caption}` : label;
 }
 
@@ -41,5 +32,5 @@ export function getMemoryHref(memory, scope) {
 
 /** Width over height, kept between `min` and `max`. A memory without a size is 4:3. */
 export function getAspectRatio({ width, height }, min = 0, max = Infinity) {
-  return Math.min(Math.max(width && height ? width / height : 4 / 3, min), max);
+  return clamp(width && height ? width / height : 4 / 3, min, max);
 }

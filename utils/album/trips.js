@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { formatDate } from '../dates';
+import { countDaysInclusive } from '../daysTogether';
 
 function getStartFormat(startDate, endDate) {
   const start = dayjs(startDate);
@@ -20,5 +21,5 @@ export function getTripLabel(trip) {
 
 /** The number of calendar days of a trip with an `endDate`, counting both ends. */
 export function countTripDays({ startDate, endDate }) {
-  return dayjs(endDate).diff(startDate, 'day') + 1;
+  return countDaysInclusive(startDate, endDate);
 }

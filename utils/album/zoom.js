@@ -1,14 +1,11 @@
+import { clamp } from '../numbers';
+
 export const MAX_SCALE = 5;
 export const DOUBLE_TAP_SCALE = 2.5;
 
 // A swipe counts if the finger, at its speed on release, passes the threshold within this time.
 const PROJECTION_SEC = 0.2;
 const SWIPE_THRESHOLD_SHARE = 0.3;
-
-export function clamp(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The size of a picture of `aspectRatio` that just fits inside `viewport`. */
 export function getContainedSize(aspectRatio, viewport) {

@@ -1,6 +1,7 @@
 // A camera is `{ x, y, scale }`: the world point at the viewport's centre, and points per world
 // unit. A transform is the same view as `{ translateX, translateY, scale }` about the top left.
 // Gestures call the worklets on the UI thread, so each is defined before its callers.
+import { clamp } from '../numbers';
 import { getBoundsAround, getPlacement, WORLD_HEIGHT, WORLD_WIDTH } from './world';
 
 export const MAX_SCALE = 32;
@@ -18,11 +19,6 @@ const FOCUS_MAX_ZOOM_IN_SCALE = 10;
 // Android draws an Svg into a software bitmap of its size, and crashes on a large one.
 const MAX_CANVAS_PIXEL_COUNT = 6_000_000;
 const MAX_CANVAS_OVERSCAN = 1.5;
-
-export function clamp(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 function clampScale(scale, viewport) {
   'worklet';

@@ -1,4 +1,4 @@
-import { clamp } from './camera';
+import { clamp } from '../numbers';
 import { PLACEMENTS } from './world';
 
 const TINY_COUNTRY_MAX_SIZE = 2;

@@ -1,4 +1,4 @@
-import { clamp } from './camera';
+import { clamp } from '../numbers';
 import { getDotRadius } from './dots';
 import { getMarkerBounds } from './markers';
 import { doBoundsIntersect, findShapes, getBoundsAround, getDetailLevel } from './world';

@@ -8,7 +8,7 @@ import {
 } from './markerCandidates';
 import { doBoundsIntersect, getBoundsAround, PLACEMENTS } from './world';
 
-// A marker's box may touch the rim of a dot, since its drawing does not fill the corners.
+// A marker's box may touch the edge of a dot, since its drawing does not fill the corners.
 const DOT_CORE_RATIO = 0.2;
 const BADGE_TEXT_MIN_SCALE = 1.5;
 // In points. A badge with less room around it shows only its icon.

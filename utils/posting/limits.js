@@ -1,6 +1,6 @@
 import limits from '../api/generated/limits.json';
+import { BYTES_PER_MEGABYTE } from '../numbers';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const { photo, video, voice } = limits.uploads;
 
 export const MAX_VOICE_DURATION_SEC = voice.maxDurationSec;

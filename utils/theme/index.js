@@ -21,7 +21,7 @@ export function createThemedStyles(getStyles) {
   };
 }
 
-/** An opaque wash of `color` over the theme's surface, for chips and icon tiles. */
+/** An opaque mix of `color` into the theme's surface, for chips and icon tiles. */
 export function getTint(colors, color, percent = 12) {
   return tinycolor.mix(colors.surface, color, percent).toHexString();
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KIND_NAMES, getMemoryDate } from '../../../utils/album/memories';
+import { getMemoryDate } from '../../../utils/album/memories';
 import { formatDate } from '../../../utils/dates';
+import { KIND_LABELS } from '../../../utils/memoryKinds';
 import { SPACING } from '../../../utils/theme';
 import AppText from '../../AppText';
 import IconButton from '../../IconButton';
@@ -33,7 +34,7 @@ export default function ViewerControls({ memory, hasPrevious, hasNext, onStep, o
         />
         <View aria-live="polite" style={styles.text}>
           <AppText variant="bodyBold" color="onOcean" align="center" numberOfLines={2}>
-            {memory.caption ?? KIND_NAMES[memory.kind]}
+            {memory.caption ?? KIND_LABELS[memory.kind]}
           </AppText>
           <AppText variant="caption" color="onOceanSecondary" align="center" numberOfLines={1}>
             {author.name} · {formatDate(getMemoryDate(memory))}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { KIND_LABELS } from '../../../utils/posting/kinds';
+import { KIND_LABELS } from '../../../utils/memoryKinds';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../utils/theme';
 import AppPressable from '../../AppPressable';
 import AppText from '../../AppText';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
-import { MEDIA_SCRIM } from '../memory/mediaColors';
+import { MEDIA_SCRIM } from './mediaColors';
 
 /** An icon and a short `label` that stay readable over any picture. */
 export default function MediaBadge({ icon, label, style }) {

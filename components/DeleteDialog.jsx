@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { sendMutation } from '../../store/api';
-import { getErrorCode, getErrorMessage } from '../../utils/api/errors';
-import ConfirmDialog from '../ConfirmDialog';
+import { sendMutation } from '../store/api';
+import { getErrorCode, getErrorMessage } from '../utils/api/errors';
+import ConfirmDialog from './ConfirmDialog';
 
 /** Confirms and then sends the delete mutation `endpointName` for `id`. Open while mounted. */
 export default function DeleteDialog({ endpointName, id, onDeleted, ...dialogProps }) {

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../utils/theme';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
+import { SPACING } from '../utils/theme';
+import AppText from './AppText';
+import Button from './Button';
+import Card from './Card';
 
 /** Reports that one part of a screen failed to load. */
 export default function RetryNotice({ title, onRetry, isFloating, style }) {
