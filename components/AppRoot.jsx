@@ -6,10 +6,10 @@ const routeContext = require.context('../app', true, /\.jsx$/);
 
 SplashScreen.preventAutoHideAsync();
 
-/** The whole app, running on the device adapters that its entry point hands in. */
-export default function AppRoot({ services }) {
+/** The whole app, running on the device adapters and the store that its entry point hands in. */
+export default function AppRoot({ services, store }) {
   return (
-    <AppProviders services={services}>
+    <AppProviders services={services} store={store}>
       <ExpoRoot context={routeContext} />
     </AppProviders>
   );

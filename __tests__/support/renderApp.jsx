@@ -1,5 +1,6 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 import AppProviders from '../../components/AppProviders';
+import { createStore } from '../../store/createStore';
 import { createTestServices } from './createTestServices';
 import { installFakeServer } from './fakeServer';
 
@@ -10,7 +11,12 @@ export function advanceApp(durationMs = 200) {
 /** Renders the real routes at `url`, against a fake server and in-memory adapters. */
 export async function renderApp(url, { routes, services = createTestServices() } = {}) {
   const server = installFakeServer(routes);
-  const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
+  const store = createStore(services);
+  const wrapper = ({ children }) => (
+    <AppProviders services={services} store={store}>
+      {children}
+    </AppProviders>
+  );
   renderRouter('./app', { initialUrl: url, wrapper });
   await advanceApp();
   await advanceApp();

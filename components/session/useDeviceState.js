@@ -16,9 +16,10 @@ export function useDeviceState() {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      dispatch(foregroundChanged(appState !== 'background')),
-    );
+    const reportAppState = (appState) => dispatch(foregroundChanged(appState !== 'background'));
+    // The state can change while the root is unmounted, as when Android recreates the activity.
+    reportAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', reportAppState);
     return () => subscription.remove();
   }, [dispatch]);
 }
