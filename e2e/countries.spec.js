@@ -1,5 +1,5 @@
 import { finishCountries, openCountries, readAllNotifications } from '../dev/public/apiClient.mjs';
-import { findCountry } from './support/countries';
+import { findCountry, getOpenedCount } from './support/countries';
 import { API_URL } from './support/environment';
 import { expect, getButton, getText, test } from './support/fixtures';
 
@@ -28,12 +28,12 @@ test("removes the partner's turn when a scratch is undone", async ({ couple, ope
 test('starts into the cached map when the server is unreachable', async ({ couple, openPhone }) => {
   await openCountries([couple.alex, couple.sam], ['IT', 'FR']);
   const phone = await openPhone(couple.alex);
-  await expect(phone.getByLabel('2 of 245 countries opened')).toBeVisible();
+  await expect(getOpenedCount(phone, 2)).toBeVisible();
   await phone.waitForFunction(() => localStorage['persist:countryStates']?.includes('IT'));
 
   await phone.route(`${API_URL}/**`, (route) => route.abort());
   await phone.reload();
 
   await expect(getText(phone, /showing your saved map/)).toBeVisible();
-  await expect(phone.getByLabel('2 of 245 countries opened')).toBeVisible();
+  await expect(getOpenedCount(phone, 2)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import sharp from 'sharp';
 import { openCountries } from '../dev/public/apiClient.mjs';
+import { getOpenedCount } from './support/countries';
 import { expect, getButton, getRecordedCalls, test } from './support/fixtures';
 
 function getCard(page) {
@@ -45,7 +46,7 @@ test('shares an opaque image at least 1080 px wide from a small phone', async ({
 test('opens and shares the card offline', async ({ couple: { alex, sam }, openPhone }) => {
   await openCountries([alex, sam], ['IT']);
   const page = await openPhone(alex);
-  await expect(page.getByLabel('1 of 245 countries opened')).toBeVisible();
+  await expect(getOpenedCount(page, 1)).toBeVisible();
   await page.context().setOffline(true);
 
   await getButton(page, 'Export map card').click();

@@ -1,18 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import dayjs from 'dayjs';
-import { fetchPasscode, openCountries } from '../dev/public/apiClient.mjs';
-import { API_URL } from './support/environment';
+import { openCountries } from '../dev/public/apiClient.mjs';
+import { UNPAIRED_BANNER, getOpenedCount } from './support/countries';
 import { expect, getButton, getRecordedCalls, getText, test } from './support/fixtures';
+import { downloadMedia, postPhoto, postVideo, postVoiceNote } from './support/memories';
+import { enterPasscode, requestPasscode } from './support/signIn';
 
-const UNPAIRED_BANNER = 'Connect with your partner to start scratching';
 const ZIP_END_RECORD = { signature: 0x06054b50, size: 22 };
 
 function getUnpairedNotice(page) {
   return page.getByRole('dialog', { name: 'Your shared map has closed' });
-}
-
-function getOpenCount(page, count) {
-  return page.getByLabel(`${count} of 245 countries opened`);
 }
 
 function dissolveCouple(account) {
@@ -27,7 +24,7 @@ test('acceptance check 11: after unpairing both see the unpaired map and no albu
 }) => {
   const samPage = await openPhone(sam);
   const alexPage = await openPhone(alex, { path: '/profile' });
-  await expect(getOpenCount(samPage, 2)).toBeVisible();
+  await expect(getOpenedCount(samPage, 2)).toBeVisible();
 
   await getButton(alexPage, 'Unpair').click();
   await getButton(alexPage, 'Unpair now').click();
@@ -35,7 +32,7 @@ test('acceptance check 11: after unpairing both see the unpaired map and no albu
 
   for (const page of [alexPage, samPage]) {
     await expect(getText(page, UNPAIRED_BANNER)).toBeInViewport();
-    await expect(getOpenCount(page, 0)).toBeVisible();
+    await expect(getOpenedCount(page, 0)).toBeVisible();
     await page.goto('/countries/IT/album');
     await expect(page).toHaveURL('/');
   }
@@ -51,16 +48,13 @@ test('acceptance check 12: deletion signs out, and the same address starts an em
 
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete for good').click();
-  await page.getByLabel('E-mail', { exact: true }).fill(alex.email);
-  await getButton(page, 'Send me a passcode').click();
-  const passcodeField = page.getByLabel('Passcode', { exact: true });
-  await passcodeField.waitFor();
-  await passcodeField.fill(await fetchPasscode(API_URL, alex.email));
+  await requestPasscode(page, alex.email);
+  await enterPasscode(page, alex.email);
   await page.getByLabel('Your name').fill('Alexandra');
   await getButton(page, 'Continue').click();
 
   await expect(getText(page, UNPAIRED_BANNER)).toBeVisible();
-  await expect(getOpenCount(page, 0)).toBeVisible();
+  await expect(getOpenedCount(page, 0)).toBeVisible();
   await expect(alex.request('GET', '/me')).rejects.toThrow('401');
 });
 
@@ -83,7 +77,7 @@ for (const path of ['/countries/IT/album', '/countries/FR/scratch', '/about', '/
 
 test("unpairing clears the partner's caches", async ({ couple: { alex, sam }, openPhone }) => {
   const page = await openPhone(sam);
-  await expect(getOpenCount(page, 2)).toBeVisible();
+  await expect(getOpenedCount(page, 2)).toBeVisible();
 
   await dissolveCouple(alex);
 
@@ -95,7 +89,7 @@ test("unpairing clears the partner's caches", async ({ couple: { alex, sam }, op
 
 test("the partner's account deletion promises no restore", async ({ couple, openPhone }) => {
   const page = await openPhone(couple.sam);
-  await expect(getOpenCount(page, 2)).toBeVisible();
+  await expect(getOpenedCount(page, 2)).toBeVisible();
 
   await couple.alex.request('DELETE', '/me');
 
@@ -105,15 +99,20 @@ test("the partner's account deletion promises no restore", async ({ couple, open
 test('pairing again restores the map', async ({ couple: { alex, sam }, openPhone }) => {
   await dissolveCouple(alex);
   const page = await openPhone(alex);
-  await expect(getOpenCount(page, 0)).toBeVisible();
+  await expect(getOpenedCount(page, 0)).toBeVisible();
 
   const { code } = await alex.request('POST', '/couples/code');
   await sam.request('POST', '/couples/join', { code });
 
-  await expect(getOpenCount(page, 2)).toBeVisible();
+  await expect(getOpenedCount(page, 2)).toBeVisible();
 });
 
 test('the Unpair dialog downloads a complete ZIP first', async ({ couple, openPhone }) => {
+  const memories = [
+    await postPhoto(couple.alex),
+    await postVideo(couple.sam, { iso2: 'JP' }),
+    await postVoiceNote(couple.sam),
+  ];
   const page = await openPhone(couple.alex, { path: '/profile' });
   await getButton(page, 'Unpair').click();
 
@@ -125,4 +124,8 @@ test('the Unpair dialog downloads a complete ZIP first', async ({ couple, openPh
   expect(download.suggestedFilename()).toMatch(/^twofoil-memories-.*\.zip$/);
   expect(archive.toString('latin1')).toContain('.json');
   expect(archive.readUInt32LE(archive.length - ZIP_END_RECORD.size)).toBe(ZIP_END_RECORD.signature);
+  // The server stores media in the ZIP without compression.
+  for (const { kind, mediaKey } of memories) {
+    expect(archive.includes(await downloadMedia(couple.alex, mediaKey)), kind).toBe(true);
+  }
 });

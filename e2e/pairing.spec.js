@@ -1,3 +1,4 @@
+import { UNPAIRED_BANNER } from './support/countries';
 import {
   createAccount,
   expect,
@@ -6,8 +7,6 @@ import {
   getText,
   test,
 } from './support/fixtures';
-
-const UNPAIRED_BANNER = 'Connect with your partner to start scratching';
 
 async function enterCode(phone, code) {
   await phone.getByRole('tab', { name: 'Enter code' }).tap();

@@ -1,23 +1,16 @@
 import sharp from 'sharp';
+import { chooseFiles, pickDate } from './support/controls';
 import { createAccount, expect, getButton, getText, test } from './support/fixtures';
 
 async function fetchMe(account) {
   return account.request('GET', '/me');
 }
 
-async function pickAnniversary(page, date) {
-  await getButton(page, /^Anniversary/).click();
-  await page.getByLabel('Date', { exact: true }).fill(date);
-  await getButton(page, 'Done').click();
-}
-
 async function saveAvatar(page) {
   const create = { width: 900, height: 600, channels: 3, background: 'orange' };
   const buffer = await sharp({ create }).png().toBuffer();
   await getButton(page, 'Edit profile').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add a photo').click();
-  await (await fileChooser).setFiles({ name: 'portrait.png', mimeType: 'image/png', buffer });
+  await chooseFiles(page, 'Add a photo', { name: 'portrait.png', mimeType: 'image/png', buffer });
   await expect(getButton(page, 'Change photo')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page).toHaveURL('/profile');
@@ -59,10 +52,20 @@ test('an unpaired user sets the anniversary', async ({ openPhone }) => {
   const alex = await createAccount('Alex');
   const page = await openPhone(alex, { path: '/profile' });
 
-  await pickAnniversary(page, '2024-02-29');
+  await pickDate(page, 'Anniversary', '2024-02-29');
 
   await expect(getText(page, '29 Feb 2024')).toBeVisible();
   await expect.poll(async () => (await fetchMe(alex)).couple?.anniversary).toBe('2024-02-29');
+});
+
+test('clears the anniversary for both partners', async ({ couple, openPhone }) => {
+  await couple.sam.request('PUT', '/couples/anniversary', { anniversary: '2024-02-29' });
+  const page = await openPhone(couple.alex, { path: '/profile' });
+  await getButton(page, 'Anniversary, 29 Feb 2024').click();
+  await getButton(page, 'Clear').click();
+
+  await expect(getButton(page, 'Anniversary, Add date')).toBeVisible();
+  await expect.poll(async () => (await fetchMe(couple.sam)).couple.anniversary).toBeNull();
 });
 
 test('a toggle changes only its own preference on the server', async ({ couple, openPhone }) => {

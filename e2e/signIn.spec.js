@@ -1,3 +1,4 @@
+import { getOpenedCount } from './support/countries';
 import { API_URL } from './support/environment';
 import { createAccount, createEmail, expect, getButton, getText, test } from './support/fixtures';
 import { enterPasscode, requestPasscode } from './support/signIn';
@@ -12,7 +13,7 @@ test('takes a new user from the introduction to the map', async ({ openPhone }) 
   await phone.getByLabel('Your name').fill('Alex');
   await getButton(phone, 'Continue').tap();
 
-  await expect(phone.getByLabel('0 of 245 countries opened')).toBeVisible();
+  await expect(getOpenedCount(phone, 0)).toBeVisible();
 });
 
 test('signs in to the same account with capitals and spaces in the address', async ({
@@ -42,7 +43,7 @@ test('keeps the address when sending the passcode fails', async ({ openPhone }) 
 test('returns to sign-in when the session is revoked', async ({ openPhone }) => {
   const account = await createAccount('Alex');
   const phone = await openPhone(account);
-  await expect(phone.getByLabel('0 of 245 countries opened')).toBeVisible();
+  await expect(getOpenedCount(phone, 0)).toBeVisible();
 
   await account.request('DELETE', '/auth/session');
 

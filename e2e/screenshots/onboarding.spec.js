@@ -1,3 +1,4 @@
+import { createDeferred } from '../../__tests__/support/createDeferred';
 import { API_URL } from '../support/environment';
 import { createAccount, createEmail, getButton, getText, test } from '../support/fixtures';
 import { enterPasscode, requestPasscode } from '../support/signIn';
@@ -76,9 +77,3 @@ test('not found', async ({ couple, openPhone }) => {
   await getButton(phone, 'Back to the map').waitFor();
   await captureScreen(phone, 'not-found');
 });
-
-function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}

@@ -1,22 +1,22 @@
 import { openCountries } from '../../dev/public/apiClient.mjs';
+import { expect, getButton, getText, test } from '../support/fixtures';
+import { createPhotoFile, readVideoFile } from '../support/mediaFiles';
+import { postTrip } from '../support/memories';
 import {
   POST_PATH,
-  createTrip,
   getPostButton,
   grantOnly,
   interceptUploads,
   pickFiles,
   recordBriefly,
-} from '../fixtures/posting/actions';
-import { createPhotoFile, readVideoFile } from '../fixtures/posting/files';
-import { expect, getButton, getText, test } from '../support/fixtures';
+} from '../support/posting';
 import { captureScreen } from './captureScreen';
 
 test.beforeEach(async ({ couple: { alex, sam } }) => {
   await openCountries([alex, sam], ['IT']);
   const dates = { startDate: '2025-03-01', endDate: '2025-03-09' };
-  await createTrip(alex, { title: 'Tuscany by train', ...dates });
-  await createTrip(alex, { startDate: '2024-08-10', endDate: '2024-08-17' });
+  await postTrip(alex, { iso2: 'IT', title: 'Tuscany by train', ...dates });
+  await postTrip(alex, { iso2: 'IT', startDate: '2024-08-10', endDate: '2024-08-17' });
 });
 
 test('draft and uploads', async ({ couple, openPhone }) => {

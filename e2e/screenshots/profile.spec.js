@@ -1,6 +1,7 @@
 import path from 'node:path';
 import countries from '../../assets/countries/countries.json';
 import { openCountries } from '../../dev/public/apiClient.mjs';
+import { chooseFiles } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { createCouple, expect, getButton, getText, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -88,9 +89,7 @@ test('edit profile', async ({ couple, openPhone }) => {
   await expect(getButton(page, 'Add a photo')).toBeVisible();
   await captureScreen(page, 'profile-edit');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add a photo').click();
-  await (await fileChooser).setFiles(path.resolve(__dirname, '../../assets/icons/icon.png'));
+  await chooseFiles(page, 'Add a photo', path.resolve(__dirname, '../../assets/icons/icon.png'));
   await page.getByLabel('Your name').fill(`${LONG_NAMES[0]} II`);
   await captureScreen(page, 'profile-edit-invalid');
 
