@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ALBUM_ROUTES, createMemory, renderAlbumApp } from './support/albumFixtures';
 import { createErrorResponse } from './support/fakeServer';
 import { SAM, UNPAIRED_ME } from './support/fixtures';
@@ -45,6 +45,25 @@ test('offers no plus button in a country that is not open', async () => {
   await renderAlbumApp('/countries/FR/album');
   expect(screen.getByText('Open this country together first')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add memory' })).toBeNull();
+});
+
+test.each([
+  ['/album', 'Italy, Add your first memory'],
+  ['/countries/IT/album', 'Add trip'],
+  ['/countries/IT/album', 'Photo by Alex'],
+])('opens one screen from %s on a double tap of "%s"', async (pathname, buttonName) => {
+  const memory = createMemory();
+  await renderAlbumApp(pathname, {
+    'GET /memories': { memories: [memory], nextCursor: null },
+    'GET /memories/memory-1': memory,
+  });
+  const button = getButton(buttonName);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceApp();
+  await pressControl(/^(Back|Close)$/);
+
+  expect(screen).toHavePathname(pathname);
 });
 
 async function pullToRefresh(list) {

@@ -28,7 +28,7 @@ function CountryCard({ entry: { iso2, memoryCount, coverKey, coverUrl } }) {
   return (
     <Card
       aria-label={`${name}, ${detail}`}
-      onPress={() => router.push(`/countries/${iso2}/album`)}
+      onPress={() => router.navigate(`/countries/${iso2}/album`)}
       style={styles.card}
     >
       <View style={[styles.cover, { backgroundColor }]}>

@@ -20,7 +20,7 @@ export default function EmptyAlbum() {
       {isPaired ? (
         <Button label="Go to the map" icon="earth" onPress={() => router.navigate('/')} />
       ) : (
-        <Button label="Connect with your partner" onPress={() => router.push('/pairing')} />
+        <Button label="Connect with your partner" onPress={() => router.navigate('/pairing')} />
       )}
     </StateMessage>
   );

@@ -17,7 +17,7 @@ function MemoryTile({ memory }) {
   return (
     <AppPressable
       aria-label={getMemoryLabel(memory, author.name)}
-      onPress={() => router.push(getMemoryHref(memory, memory.iso2))}
+      onPress={() => router.navigate(getMemoryHref(memory, memory.iso2))}
       style={styles.tile}
     >
       <MemoryPreview memory={memory} badgeInset={BADGE_INSET} style={styles.preview}>

@@ -32,7 +32,7 @@ function TimelineCard({ memory }) {
       {isVoice && <VoicePlayer key={memory.id} memory={memory} style={styles.voicePlayer} />}
       <AppPressable
         aria-label={getMemoryLabel(memory, author.name)}
-        onPress={() => router.push(getMemoryHref(memory, TIMELINE_SCOPE))}
+        onPress={() => router.navigate(getMemoryHref(memory, TIMELINE_SCOPE))}
       >
         {!isVoice && (
           <MemoryPreview memory={memory} badgeInset={SPACING.md} style={{ aspectRatio }} />

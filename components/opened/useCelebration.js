@@ -9,7 +9,7 @@ export function useCelebration(country) {
   const saveTripAction = {
     label: 'Save trip',
     icon: 'airplane',
-    onPress: () => router.push(`/countries/${country.iso2}/trip`),
+    onPress: () => router.navigate(`/countries/${country.iso2}/trip`),
   };
   return { ...getOpenedText(country, openedCount), actions: [saveTripAction] };
 }

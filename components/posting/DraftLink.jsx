@@ -16,7 +16,7 @@ export default function DraftLink({ items }) {
   return (
     <Card
       aria-label={`${title}, ${subtitle}`}
-      onPress={() => router.push(`/countries/${iso2}/post`)}
+      onPress={() => router.navigate(`/countries/${iso2}/post`)}
       style={styles.card}
     >
       <ItemThumbnail item={items[0]} style={styles.thumbnail} />

@@ -36,7 +36,7 @@ export default function TripSection({ iso2, tripsQuery: { currentData, error, re
           <TripCard
             key={trip.id}
             trip={trip}
-            onPress={() => router.push(`${formPath}?tripId=${trip.id}`)}
+            onPress={() => router.navigate(`${formPath}?tripId=${trip.id}`)}
             style={{ width: cardWidth }}
           />
         ))}
@@ -53,7 +53,7 @@ export default function TripSection({ iso2, tripsQuery: { currentData, error, re
           icon="add"
           variant="secondary"
           isCompact
-          onPress={() => router.push(formPath)}
+          onPress={() => router.navigate(formPath)}
         />
       </View>
       {renderTrips()}

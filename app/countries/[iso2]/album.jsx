@@ -66,7 +66,7 @@ function CountryAlbumScreen({ country }) {
           label="Add memory"
           variant="primary"
           size={ADD_BUTTON_SIZE}
-          onPress={() => router.push(`/countries/${iso2}/post`)}
+          onPress={() => router.navigate(`/countries/${iso2}/post`)}
           style={[styles.addButton, { bottom: bottom + SPACING.lg }]}
         />
       )}
