@@ -24,10 +24,12 @@ function storeSource({ ownerKey, iso2 }, source) {
   return async (dispatch, getState, { services }) => {
     const { pendingFiles } = services;
     const isDiscarded = () => !selectOwnedData(getState(), ownerKey);
-    if (isDiscarded()) return null;
 
     const id = randomUUID();
     const { uri, thumbnailUri, ...metadata } = await prepareFiles(source, services);
+    // Storing moves a video, which `addCapture` could then no longer save to the library.
+    if (isDiscarded()) return null;
+
     const mediaPath = getMediaPath(ownerKey, id, metadata.contentType);
     const thumbnailPath = thumbnailUri && getThumbnailPath(ownerKey, id);
     if (thumbnailPath) await pendingFiles.storeFile(thumbnailUri, thumbnailPath);

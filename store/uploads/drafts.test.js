@@ -126,6 +126,18 @@ describe('adding a capture', () => {
     expect(services.mediaLibrary.saveToLibrary).toHaveBeenCalledWith(VIDEO_SOURCE.uri);
   });
 
+  test('saves a video to the library when the couple ends while it is prepared', async () => {
+    const frame = createDeferred();
+    services.mediaEncoder.extractVideoFrame.mockReturnValueOnce(frame.promise);
+    const addition = store.dispatch(addCapture(TARGET, VIDEO_SOURCE));
+    store.dispatch(ownedDataDiscarded(OWNER_KEY));
+    frame.resolve({ uri: 'file:///frame.jpg', width: 1, height: 1 });
+    await addition;
+
+    expect(services.pendingFiles.storeFile).not.toHaveBeenCalled();
+    expect(services.mediaLibrary.saveToLibrary).toHaveBeenCalledWith(VIDEO_SOURCE.uri);
+  });
+
   test('keeps the draft across a restart', async () => {
     await store.dispatch(addCapture(TARGET, VOICE_CAPTURE));
     await advanceTime();
