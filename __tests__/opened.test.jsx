@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createOpenState } from './support/fixtures';
 import { advanceApp, renderApp } from './support/renderApp';
+import { emitInvalidation, pressControl } from './support/screenActions';
 
 function createRoutes(openIso2s) {
   const celebratedIso2s = [];
@@ -25,12 +26,12 @@ async function returnAfterOpening(iso2s) {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+async function pressAndFinishAnimations(name) {
+  await pressControl(name);
   await advanceApp();
 }
 
-async function swipe(translationX) {
+async function swipePager(translationX) {
   fireGestureHandler(getByGestureTestId('opened-swipe'), [{ translationX }]);
   await advanceApp();
 }
@@ -42,32 +43,32 @@ test('celebrates a country that opened while the user was away', async () => {
 
 test('shows the country whose thumbnail is pressed', async () => {
   await returnAfterOpening(['IT', 'JP', 'FR']);
-  await pressButton('France');
+  await pressAndFinishAnimations('France');
   expect(screen.getByText('Eiffel Tower · your 3rd country together')).toBeOnTheScreen();
 });
 
 test('steps to the next country on a swipe', async () => {
   await returnAfterOpening(['IT', 'JP']);
-  await swipe(-100);
+  await swipePager(-100);
   expect(screen.getByText('Japan is open!')).toBeOnTheScreen();
 });
 
 test('stays on the first country on a swipe back', async () => {
   await returnAfterOpening(['IT', 'JP']);
-  await swipe(100);
+  await swipePager(100);
   expect(screen.getByText('Italy is open!')).toBeOnTheScreen();
 });
 
 test('saves a trip for the country that is shown', async () => {
   await returnAfterOpening(['IT', 'JP']);
-  await pressButton('Japan');
-  await pressButton('Save trip');
+  await pressAndFinishAnimations('Japan');
+  await pressAndFinishAnimations('Save trip');
   expect(screen).toHavePathname('/countries/JP/trip');
 });
 
 test('marks every country as celebrated when the user leaves at the first', async () => {
   const { server } = await returnAfterOpening(['IT', 'JP', 'FR']);
-  await pressButton('Back to the map');
+  await pressAndFinishAnimations('Back to the map');
   expect(screen).toHavePathname('/');
   expect(server.getRequests('POST /states/celebrated')[0].body.iso2s).toEqual(['IT', 'JP', 'FR']);
 });
@@ -75,8 +76,7 @@ test('marks every country as celebrated when the user leaves at the first', asyn
 test('adds a country that opens during the celebration', async () => {
   const { server } = await returnAfterOpening(['IT']);
   Object.assign(server.routes, createRoutes(['IT', 'JP']));
-  act(() => server.emitEvent({ type: 'invalidate', resources: ['states'] }));
-  await advanceApp();
+  await emitInvalidation(server, 'states');
   expect(screen.getByText('2 countries opened · 1 of 2')).toBeOnTheScreen();
 });
 

@@ -9,6 +9,7 @@ import {
   createPartnerTurnState,
 } from './support/fixtures';
 import { advanceApp, renderApp } from './support/renderApp';
+import { emitInvalidation, pressControl } from './support/screenActions';
 
 jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(),
@@ -52,15 +53,14 @@ async function renderScratch({ states = [], finishedState = createPartnerTurnSta
     },
     async publishState(state) {
       stateByIso2[state.iso2] = state;
-      act(() => server.emitEvent({ type: 'invalidate', resources: ['states'] }));
-      await advanceApp();
+      await emitInvalidation(server, 'states');
       await advanceApp();
     },
   };
 }
 
 /** Draws a stroke across the whole canvas at each of `rows`, in grid units. */
-async function rubRows(...rows) {
+async function drawRowStrokes(...rows) {
   for (const row of rows) {
     const { handlers } = getByGestureTestId('scratch');
     const createEvent = (x) => ({ changedTouches: [{ id: 0, x, y: row * CELL_SIZE }] });
@@ -71,9 +71,8 @@ async function rubRows(...rows) {
   }
 }
 
-async function finishWithoutRubbing() {
-  fireEvent.press(screen.getByRole('button', { name: 'Finish without rubbing' }));
-  await advanceApp();
+async function pressFinishButton() {
+  await pressControl('Finish without rubbing');
   await advanceApp(1000);
 }
 
@@ -102,7 +101,7 @@ test('captures only worklets in the gesture, apart from the functions that it sc
 });
 
 describe('while scratching', () => {
-  test('hides gray relief under the foil of the first partner', async () => {
+  test('hides grayscale art under the foil of the first partner', async () => {
     await renderScratch();
     expect(screen.getByTestId('country-art-grayscale', HIDDEN)).toBeOnTheScreen();
   });
@@ -121,7 +120,7 @@ describe('while scratching', () => {
 
   test("sends the ring's progress with the revision after a stroke", async () => {
     const { server } = await renderScratch({ states: [createCountryState('FR', { revision: 2 })] });
-    await rubRows(25);
+    await drawRowStrokes(25);
     const [{ body }] = server.getRequests('PUT /scratch/FR');
     expect([Math.floor(body.progress * 100), body.revision]).toEqual([getPercent(), 2]);
   });
@@ -133,20 +132,20 @@ describe('while scratching', () => {
 
   test('restores the foil after an undo on another phone', async () => {
     const { publishState } = await renderScratch();
-    await rubRows(25);
+    await drawRowStrokes(25);
     await publishState(createCountryState('FR', { revision: 1 }));
     expect(getPercent()).toBe(0);
   });
 
   test('ticks only for a stroke that removes foil', async () => {
     await renderScratch();
-    await rubRows(25, 25, 70);
+    await drawRowStrokes(25, 25, 70);
     expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   test('finishes once, with a success haptic, when strokes pass 70%', async () => {
     await renderScratch();
-    await rubRows(12, 20, 28, 36, 44);
+    await drawRowStrokes(12, 20, 28, 36, 44);
     await advanceApp(1000);
     expect(screen.getByText('Your layer is off!')).toBeOnTheScreen();
     expect(Haptics.notificationAsync.mock.calls).toEqual([['success']]);
@@ -154,16 +153,16 @@ describe('while scratching', () => {
 });
 
 describe("the first partner's ending", () => {
-  test('says that the partner has been nudged', async () => {
+  test('confirms the notification of the partner', async () => {
     await renderScratch();
-    await finishWithoutRubbing();
+    await pressFinishButton();
     expect(screen.getByText(/Sam has been nudged/)).toBeOnTheScreen();
   });
 
-  test('promises the nudge while offline', async () => {
+  test('announces a later notification while offline', async () => {
     const { setIsOnline } = await renderScratch();
     await setIsOnline(false);
-    await finishWithoutRubbing();
+    await pressFinishButton();
     expect(screen.getByText(/Sam will be nudged once you're back online/)).toBeOnTheScreen();
   });
 
@@ -174,14 +173,13 @@ describe("the first partner's ending", () => {
   ])('leads on with "%s"', async (name, otherStates, expectedPathname) => {
     await renderScratch({ states: [createPartnerTurnState('FR'), ...otherStates] });
     await advanceApp(1000);
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceApp();
+    await pressControl(name);
     expect(screen).toHavePathname(expectedPathname);
   });
 
   test('becomes the celebration when the partner finishes', async () => {
     const { publishState } = await renderScratch();
-    await finishWithoutRubbing();
+    await pressFinishButton();
     await publishState(NEWLY_OPEN_STATE);
     expect(screen.getByText('France is open!')).toBeOnTheScreen();
   });
@@ -199,14 +197,14 @@ describe("the second partner's ending", () => {
 
   test("names the landmark and the country's number", async () => {
     await renderSecondScratch();
-    await finishWithoutRubbing();
+    await pressFinishButton();
     expect(screen.getByText('Eiffel Tower · your 2nd country together')).toBeOnTheScreen();
   });
 
   test('is not celebrated again on the map', async () => {
     await renderSecondScratch();
-    await finishWithoutRubbing();
-    fireEvent.press(screen.getByRole('button', { name: 'Back to the map' }));
+    await pressFinishButton();
+    await pressControl('Back to the map');
     await advanceApp(1000);
     expect(screen).toHavePathname('/');
   });
@@ -214,7 +212,7 @@ describe("the second partner's ending", () => {
   test('waits while offline and celebrates once the scratch syncs', async () => {
     const { setIsOnline } = await renderSecondScratch();
     await setIsOnline(false);
-    await finishWithoutRubbing();
+    await pressFinishButton();
     expect(screen.getByText("France will open once you're back online.")).toBeOnTheScreen();
     await setIsOnline(true);
     expect(screen.getByText('France is open!')).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { API_URL } from './support/environment';
-import { expect, getButton, getText } from './support/fixtures';
+import { expect, getButton, getTab, getText } from './support/fixtures';
 import {
+  ALBUM_PATH,
   PHOTO_SIZE,
   THUMBNAIL_SIZE,
-  getTab,
   postPhoto,
   postTrip,
   postVideo,
@@ -13,7 +13,6 @@ import {
   waitForImage,
 } from './support/memories';
 
-const ALBUM_PATH = '/countries/IT/album';
 const PAGE_SIZE = 60;
 const MAX_PAGE_COUNT = 4;
 const SCROLL_STEP = 300;

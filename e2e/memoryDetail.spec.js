@@ -7,6 +7,7 @@ import {
   getText,
 } from './support/fixtures';
 import {
+  ALBUM_PATH,
   PHOTO_SIZE,
   expireFirstUrl,
   postPhoto,
@@ -17,7 +18,6 @@ import {
 } from './support/memories';
 import { createTouchscreen } from './support/touch';
 
-const ALBUM_PATH = '/countries/IT/album';
 const getPath = (memory) => `/memories/${memory.id}`;
 
 async function sendComment(page, text) {

@@ -1,4 +1,5 @@
 import { finishCountries } from '../dev/public/apiClient.mjs';
+import { getOpenedCount } from './support/countries';
 import {
   expect,
   getButton,
@@ -24,10 +25,6 @@ async function openScratch(openPhone, account, iso2) {
 async function fetchCountryState(account, iso2) {
   const { states } = await account.request('GET', '/states');
   return states.find((state) => state.iso2 === iso2);
-}
-
-function getOpenedCount(page, count) {
-  return page.getByLabel(`${count} of 245 countries opened`);
 }
 
 function getFoilPaths(page) {
@@ -155,7 +152,7 @@ test.describe('foil', () => {
     expect(await hasFoilAt(page, getPoint(0.5, 0.55))).toBe(true);
   });
 
-  test('a kill with the finger down keeps the wiped area', async ({ couple, openPhone }) => {
+  test('a kill with the finger down keeps the cleared area', async ({ couple, openPhone }) => {
     const { page, getPoint, touchscreen } = await openFrance(openPhone, couple.alex);
     await touchscreen.startTouch(getPoint(0.5, 0.4));
     await expect.poll(() => getScratchPercent(page)).toBeGreaterThan(0);
@@ -164,7 +161,7 @@ test.describe('foil', () => {
     expect(await hasFoilAt(page, getPoint(0.5, 0.4))).toBe(false);
   });
 
-  test('the wiped area returns in proportion on a smaller screen', async ({
+  test('the cleared area returns in proportion on a smaller screen', async ({
     couple,
     openPhone,
   }) => {
@@ -180,7 +177,7 @@ test.describe('foil', () => {
     expect(await hasFoilAt(page, getSmallPoint(0.5, 0.48))).toBe(true);
   });
 
-  test('the wiped area stays as the partner’s finish turns it to color', async ({
+  test('the cleared area stays as the partner’s finish turns it to color', async ({
     couple,
     openPhone,
   }) => {

@@ -1,9 +1,8 @@
 import { pickDate } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, getButton, getText } from './support/fixtures';
-import { postPhoto, postTrip, test } from './support/memories';
+import { ALBUM_PATH, postPhoto, postTrip, test } from './support/memories';
 
-const ALBUM_PATH = '/countries/IT/album';
 const FORM_PATH = '/countries/IT/trip';
 const TUSCANY = { iso2: 'IT', title: 'Tuscany', startDate: '2026-09-12', endDate: '2026-09-19' };
 

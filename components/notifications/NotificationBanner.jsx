@@ -1,10 +1,11 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectPartner, selectPartnerName } from '../../store/account';
 import { bannerDismissed, selectBannerEntries } from '../../store/notifications';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useOpenRoute } from '../../utils/hooks/useOpenRoute';
 import { getNextBanner } from '../../utils/notificationBanner';
 import { MIN_TOUCH_SIZE, SPACING, createThemedStyles } from '../../utils/theme';
@@ -30,10 +31,10 @@ export default function NotificationBanner() {
   const entries = useSelector(selectBannerEntries);
   const banner = useMemo(() => getNextBanner(entries, partnerName), [entries, partnerName]);
   const isVisible = banner !== null && !isSubjectOnScreen(banner, pathname);
+  useAnnouncement(isVisible && banner.title);
 
   useEffect(() => {
     if (!banner) return undefined;
-    if (isVisible) AccessibilityInfo.announceForAccessibility(banner.title);
     const durationMs = isVisible ? BANNER_DURATION_MS : 0;
     const timeoutId = setTimeout(() => dispatch(bannerDismissed(banner.types)), durationMs);
     return () => clearTimeout(timeoutId);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { goToMap } from '../../utils/navigation';
 import { RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
 import AppText from '../AppText';
@@ -32,9 +33,7 @@ export default function EndingPanel({ title, message, actions }) {
     offset.set(withTiming(0, SLIDE_ANIMATION));
   }, [offset]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <Animated.View style={[styles.container, { paddingTop: avatarSize / 2 }, slideStyle]}>

@@ -14,14 +14,14 @@ const RADIUS = 100;
 const SCALE = 1.7;
 const ANIMATION = { duration: 1800, easing: Easing.out(Easing.cubic) };
 
-function formatRimPoint(edgeIndex) {
+function formatCirclePoint(edgeIndex) {
   const angle = (Math.PI * edgeIndex) / RAY_COUNT;
   return `${(RADIUS * Math.cos(angle)).toFixed(1)} ${(RADIUS * Math.sin(angle)).toFixed(1)}`;
 }
 
 const RAYS_PATH = Array.from(
   { length: RAY_COUNT },
-  (_, index) => `M0 0L${formatRimPoint(2 * index)}L${formatRimPoint(2 * index + 1)}Z`,
+  (_, index) => `M0 0L${formatCirclePoint(2 * index)}L${formatCirclePoint(2 * index + 1)}Z`,
 ).join('');
 
 /** The sunburst behind an open country, on a canvas `size` points wide. */

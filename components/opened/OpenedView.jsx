@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getCountry } from '../../utils/countries';
+import { clamp } from '../../utils/numbers';
 import EndingPanel from './EndingPanel';
 import OpenedPager from './OpenedPager';
 import OpenedStrip from './OpenedStrip';
@@ -19,7 +20,7 @@ export default function OpenedView({ iso2s }) {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   }, []);
 
-  const stepIndex = (step) => setIndex(Math.min(Math.max(index + step, 0), iso2s.length - 1));
+  const stepIndex = (step) => setIndex(clamp(index + step, 0, iso2s.length - 1));
 
   return (
     <View style={[styles.view, { paddingTop: top }]}>

@@ -19,7 +19,7 @@ const DURATION_MS = 2400;
 const CYCLE_COUNT = 3;
 const AMPLITUDE = 30;
 
-/** A coin that shows the rubbing motion once over untouched foil, if the user has not started by then. */
+/** Animates the gesture once over untouched foil, unless the user has started by then. */
 export default function GestureHint({ iso2, size, progress }) {
   const { anchor } = getOutline(iso2);
   const time = useSharedValue(0);

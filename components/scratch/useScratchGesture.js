@@ -64,7 +64,7 @@ function isFinished({ grid }) {
 }
 
 /**
- * Returns the gesture that wipes `tiles` and sets the shared value `progress`, on the UI thread.
+ * Returns the gesture that clears `tiles` and sets the shared value `progress`, on the UI thread.
  * It calls `onAreaChange(levels)` when there is something to save, `onStrokeEnd(progress)` when the
  * last finger lifts, and `onFinish()` once, at FINISH_THRESHOLD.
  */

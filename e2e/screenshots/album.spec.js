@@ -1,10 +1,18 @@
+import { createDeferred } from '../../__tests__/support/createDeferred';
 import { openCountries } from '../../dev/public/apiClient.mjs';
 import { postSampleMemories } from '../../dev/public/sampleMemories.mjs';
 import { API_URL } from '../support/environment';
-import { createAccount, createCouple, expect, getButton, getText } from '../support/fixtures';
+import {
+  LONG_NAME,
+  createAccount,
+  createCouple,
+  expect,
+  getButton,
+  getTab,
+  getText,
+} from '../support/fixtures';
 import {
   PHOTO_SIZE,
-  getTab,
   postComment,
   postPhoto,
   postTrip,
@@ -16,7 +24,6 @@ import {
 } from '../support/memories';
 import { captureScreen } from './captureScreen';
 
-const LONG_NAME = 'Maximiliana Featherstonehaughs';
 const SERVER_ERROR = { status: 500, json: { code: 'internal', message: 'internal' } };
 
 test('album lists', async ({ couple, openPhone }) => {
@@ -119,9 +126,3 @@ test('unpaired', async ({ openPhone }) => {
   await expect(getButton(page, 'Connect with your partner')).toBeVisible();
   await captureScreen(page, 'album-unpaired');
 });
-
-function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
-  return deferred;
-}

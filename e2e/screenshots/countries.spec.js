@@ -4,10 +4,15 @@ import {
   readAllNotifications,
 } from '../../dev/public/apiClient.mjs';
 import { findCountry } from '../support/countries';
-import { createAccount, createCouple, getButton, getText, test } from '../support/fixtures';
+import {
+  LONG_NAME,
+  createAccount,
+  createCouple,
+  getButton,
+  getText,
+  test,
+} from '../support/fixtures';
 import { captureScreen } from './captureScreen';
-
-const LONG_NAME = 'Maximiliana Wolkenstein-Rodney';
 
 async function seedMap({ alex, sam }) {
   await openCountries([alex, sam], ['FR', 'GB', 'NL', 'IT', 'GR', 'MA', 'EG', 'IN', 'JP']);

@@ -1,13 +1,12 @@
 import { finishCountries, readAllNotifications } from '../../dev/public/apiClient.mjs';
-import { createCouple, expect, getButton, getText, test } from '../support/fixtures';
+import { LONG_NAME, createCouple, expect, getButton, getText, test } from '../support/fixtures';
 import { locateFoil, scratchToPercent } from '../support/scratch';
 import { createTouchscreen } from '../support/touch';
 import { captureScreen } from './captureScreen';
 
-const LONG_NAME = 'Maximiliana Featherstonehaughs';
 const CONFETTI_DURATION_MS = 1500;
 
-async function rubDiagonally(page) {
+async function drawDiagonalStrokes(page) {
   const getPoint = await locateFoil(page);
   const touchscreen = await createTouchscreen(page);
   await touchscreen.drawStroke(getPoint(0.2, 0.55), getPoint(0.52, 0.16), 4);
@@ -30,11 +29,11 @@ test('first partner', async ({ couple, openPhone }) => {
   const page = await openPhone(couple.alex, { path: '/countries/FR/scratch' });
   await locateFoil(page);
   await captureScreen(page, 'scratch-untouched');
-  await rubDiagonally(page);
+  await drawDiagonalStrokes(page);
   await captureScreen(page, 'scratch-first-partner');
   await scratchToPercent(page, 70);
   await expect(getText(page, /has been nudged/)).toBeVisible();
-  await captureScreen(page, 'scratch-nudged');
+  await captureScreen(page, 'scratch-notified');
 });
 
 test('second partner', async ({ couple, openPhone }) => {
@@ -42,7 +41,7 @@ test('second partner', async ({ couple, openPhone }) => {
   const page = await openPhone(couple.alex, { path: '/countries/FR/scratch' });
   for (const iso2 of ['FR', 'CL', 'MV', 'ID', 'VA']) {
     await expect(getText(page, 'One layer left. Bring it to color.')).toBeVisible();
-    await rubDiagonally(page);
+    await drawDiagonalStrokes(page);
     await captureScreen(page, `scratch-second-partner-${iso2}`);
     await getButton(page, 'Finish without rubbing').tap();
     await captureCelebration(page, `scratch-opened-${iso2}`);
@@ -59,10 +58,10 @@ test('offline with long names', async ({ openPhone }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Finish without rubbing').tap();
   await expect(getText(page, /will be nudged/)).toBeVisible();
-  await captureScreen(page, 'scratch-nudge-offline');
+  await captureScreen(page, 'scratch-notification-offline');
 
   await getButton(page, 'Next country').tap();
-  await rubDiagonally(page);
+  await drawDiagonalStrokes(page);
   await captureScreen(page, 'scratch-long-names');
   await getButton(page, 'Finish without rubbing').tap();
   await expect(getText(page, /will open once/)).toBeVisible();

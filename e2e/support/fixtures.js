@@ -5,6 +5,9 @@ import { API_URL } from './environment';
 
 export { expect };
 
+/** A display name of the maximum length. */
+export const LONG_NAME = 'Maximiliana Featherstonehaughs';
+
 const RETURNING_USER_PREFERENCES = { hasSeenIntroduction: true, hasSeenNotificationPrompt: true };
 
 export function createEmail() {
@@ -77,6 +80,10 @@ export const test = baseTest.extend({
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+export function getTab(page, name) {
+  return page.getByRole('tab', { name, exact: true });
 }
 
 /** Text on the screen in front. Screens behind it stay in the document, hidden. */

@@ -8,6 +8,7 @@ import { test as baseTest, expect } from './fixtures';
 
 export { postComment, postTrip } from '../../dev/public/sampleMemoriesRequests.mjs';
 
+export const ALBUM_PATH = '/countries/IT/album';
 export const PHOTO_SIZE = { width: 800, height: 600 };
 export const THUMBNAIL_SIZE = { width: 400, height: 300 };
 const WAVEFORM = Array.from({ length: 64 }, (_value, index) =>
@@ -56,10 +57,6 @@ export async function postVoiceNote(account, fields) {
   const file = await readMediaFile('voice.webm', 'audio/webm');
   const defaults = { iso2: 'IT', kind: 'voice', durationSec: 20, waveform: WAVEFORM, file };
   return postMemory(account, { ...defaults, ...fields });
-}
-
-export function getTab(page, name) {
-  return page.getByRole('tab', { name, exact: true });
 }
 
 /** Waits until an image of `size` has decoded, which tells a photo from its thumbnail. */

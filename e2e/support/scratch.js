@@ -37,7 +37,7 @@ function* generateZigzag(getPoint) {
 }
 
 /**
- * Rubs the open Scratch screen with one finger until the ring shows at least `percent`, and
+ * Draws one stroke on the open Scratch screen until the ring shows at least `percent`, and
  * resolves to what it shows then. From 70 on, it also waits for the ending.
  */
 export async function scratchToPercent(page, percent) {

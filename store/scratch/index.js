@@ -7,7 +7,7 @@ import { getAreaKey, getAreaKeyPrefix } from './areaStorage';
 
 export { loadScratchArea, saveScratchArea } from './areaStorage';
 
-/** Deletes a wiped area once it is finished, undone or without an owner. */
+/** Deletes a cleared area once it is finished, undone or without an owner. */
 export function registerScratchListeners(startListening, { storage }) {
   startListening({
     predicate: (action) =>

@@ -11,12 +11,12 @@ import { getAreaKey } from './areaStorage';
 import { loadScratchArea, saveScratchArea } from '.';
 
 const ANDROID_STORAGE_LIMIT_BYTES = 6 * 1024 * 1024;
-const WIPED_LEVELS = createLevels().map((_, index) => index * 37);
+const SAVED_LEVELS = createLevels().map((_, index) => index * 37);
 
 async function startWithSavedArea({ revision = 0, routes } = {}) {
   const { store, services } = await startStore({ routes });
   const scratch = { ownerKey: selectOwnerKey(store.getState()), iso2: 'IT', revision };
-  await store.dispatch(saveScratchArea(scratch, WIPED_LEVELS));
+  await store.dispatch(saveScratchArea(scratch, SAVED_LEVELS));
   return {
     store,
     services,
@@ -29,7 +29,7 @@ async function startWithSavedArea({ revision = 0, routes } = {}) {
 test('restores the same levels after a restart', async () => {
   const { services, scratch } = await startWithSavedArea();
   const { store } = await startStore({ services });
-  expect(await store.dispatch(loadScratchArea(scratch))).toEqual(WIPED_LEVELS);
+  expect(await store.dispatch(loadScratchArea(scratch))).toEqual(SAVED_LEVELS);
 });
 
 test('gives another owner whole foil', async () => {
@@ -46,7 +46,7 @@ test('ignores and deletes an area of an older revision', async () => {
 test('keeps an area whose revision the cached states have not reached', async () => {
   const { loadArea } = await startWithSavedArea({ revision: 2 });
   await loadArea({ revision: 0 });
-  expect(await loadArea()).toEqual(WIPED_LEVELS);
+  expect(await loadArea()).toEqual(SAVED_LEVELS);
 });
 
 test.each([
@@ -67,7 +67,7 @@ test('gives whole foil when storage cannot be read', async () => {
 test('tells the user when storage cannot be written', async () => {
   const { store, services, scratch } = await startWithSavedArea();
   services.storage.setItem = () => Promise.reject(new Error('disk full'));
-  await store.dispatch(saveScratchArea(scratch, WIPED_LEVELS));
+  await store.dispatch(saveScratchArea(scratch, SAVED_LEVELS));
   expect(selectToast(store.getState()).message).toMatch(/Couldn't save/);
 });
 
@@ -76,14 +76,14 @@ test("fits all 245 countries in a quarter of Android's storage", async () => {
   let byteCount = 0;
   for (const { iso2 } of COUNTRIES) {
     const key = getAreaKey({ ...scratch, iso2 });
-    await store.dispatch(saveScratchArea({ ...scratch, iso2 }, WIPED_LEVELS));
+    await store.dispatch(saveScratchArea({ ...scratch, iso2 }, SAVED_LEVELS));
     byteCount += Buffer.byteLength(key + (await services.storage.getItem(key)));
   }
   expect(byteCount).toBeLessThan(ANDROID_STORAGE_LIMIT_BYTES / 4);
 });
 
 test.each([
-  ['keeps', 0.69, WIPED_LEVELS],
+  ['keeps', 0.69, SAVED_LEVELS],
   ['deletes', 0.7, createLevels()],
 ])('%s the area when a progress of %d is queued', async (_verb, progress, expectedLevels) => {
   const { store, scratch, loadArea } = await startWithSavedArea();
@@ -113,6 +113,6 @@ test.each([
 test('saves nothing for an owner who is no longer signed in', async () => {
   const { store, scratch, loadArea } = await startWithSavedArea();
   store.dispatch(sessionEnded());
-  await store.dispatch(saveScratchArea({ ...scratch, iso2: 'FR' }, WIPED_LEVELS));
+  await store.dispatch(saveScratchArea({ ...scratch, iso2: 'FR' }, SAVED_LEVELS));
   expect(await loadArea({ iso2: 'FR' })).toEqual(createLevels());
 });

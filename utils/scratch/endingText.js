@@ -1,7 +1,7 @@
 import { getLandmark } from '../artwork';
 import { formatOrdinal } from './ordinal';
 
-function getNudgeText({ partnerName, isFinishPending, isOnline }) {
+function getNotificationText({ partnerName, isFinishPending, isOnline }) {
   if (!isFinishPending) return `${partnerName} has been nudged.`;
   return isOnline
     ? `Nudging ${partnerName}…`
@@ -13,7 +13,7 @@ export function getEndingText({ country, status, ...syncState }) {
   if (status === 'partnerTurn') {
     return {
       title: 'Your layer is off!',
-      message: `${getNudgeText(syncState)}\nOne more layer and ${country.name} turns to color.`,
+      message: `${getNotificationText(syncState)}\nOne more layer and ${country.name} turns to color.`,
     };
   }
   return {

@@ -1,7 +1,7 @@
 import { GRID_SIZE } from '../countries/outlines';
 import { getSeededRandom } from './random';
 
-// The grid is a distance field: each cell holds the clamped distance from its centre to the wiped
+// The grid is a distance field: each cell holds the clamped distance from its centre to the cleared
 // area. Progress counts the cells below EDGE_LEVEL, and the foil is drawn along that same level.
 export const CELL_COUNT = GRID_SIZE * GRID_SIZE;
 export const MAX_LEVEL = 255;
@@ -33,7 +33,7 @@ export function getProgress(grid) {
 }
 
 /**
- * Wipes the whole segment between the points `from` and `to`, in grid units, and mutates `grid`.
+ * Clears the whole segment between the points `from` and `to`, in grid units, and mutates `grid`.
  * Returns the inclusive bounds of the cells that changed; `left` exceeds `right` if none did.
  */
 export function applyStrokeSegment(grid, from, to) {

@@ -1,4 +1,5 @@
 import { GRID_SIZE } from '../countries/outlines';
+import { clamp } from '../numbers';
 
 // Sizes and offsets are in cells.
 const COVERED_SIZES = [28, 26, 24, 22, 20, 18, 16, 14, 12, 10];
@@ -18,8 +19,7 @@ const OFFSETS_BY_DISTANCE = OFFSETS.flatMap((y) => OFFSETS.map((x) => ({ x, y })
 const squaresCache = new WeakMap();
 
 function getSquare(center, size) {
-  const getOffset = (position) =>
-    Math.min(Math.max(Math.round(position - size / 2), 0), GRID_SIZE - size);
+  const getOffset = (position) => clamp(Math.round(position - size / 2), 0, GRID_SIZE - size);
   return { left: getOffset(center.x), top: getOffset(center.y), size };
 }
 
