@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -24,8 +25,11 @@ type config struct {
 	MetricsPort int        `env:"METRICS_PORT" envDefault:"9090"`
 	ListenHost  string     `env:"LISTEN_HOST"`
 	LogLevel    slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	App         app.Config
-	SMTP        mail.SMTPConfig
+	// GCPercent is raised because the live heap is so small that Go's default of 100 collects
+	// every few hundred requests.
+	GCPercent int `env:"GOGC" envDefault:"400"`
+	App       app.Config
+	SMTP      mail.SMTPConfig
 }
 
 // redisLogger keeps go-redis from writing unstructured lines. It reports each failed dial, so its
@@ -56,6 +60,7 @@ func runServer(logger *slog.Logger, logLevel *slog.LevelVar) error {
 		return err
 	}
 	logLevel.Set(settings.LogLevel)
+	debug.SetGCPercent(settings.GCPercent)
 	mailSender, err := mail.NewSMTPSender(settings.SMTP)
 	if err != nil {
 		return err
