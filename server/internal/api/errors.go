@@ -94,5 +94,5 @@ func isDependencyFailure(err error) bool {
 	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) ||
-		errors.Is(err, media.ErrUnavailable) || errors.Is(err, errMailUnavailable)
+		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, media.ErrUnavailable) || errors.Is(err, errMailUnavailable)
 }
