@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../utils/dates';
 import { KIND_LABELS } from '../../utils/memoryKinds';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../utils/theme';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../utils/theme';
 import AppPressable from '../AppPressable';
 import Icon from '../Icon';
 import MediaBadge from '../memory/MediaBadge';
@@ -39,7 +39,14 @@ export default function DraftTile({ item, position, onRemove, style }) {
 const styles = StyleSheet.create({
   thumbnail: { flex: 1 },
   duration: { left: 6, bottom: 6 },
-  removeIcon: { padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: MEDIA_SCRIM },
+  removeIcon: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: MEDIA_SCRIM,
+  },
   removeButton: {
     alignSelf: 'flex-end',
     width: MIN_TOUCH_SIZE,
