@@ -56,7 +56,8 @@ paths:
               required: [email, code]
               properties:
                 email: { $ref: '#/components/schemas/EmailAddress' }
-                code: { type: string, minLength: 1, maxLength: 32, description: Spaces are ignored. }
+                code:
+                  { type: string, minLength: 1, maxLength: 32, description: Spaces are ignored. }
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -632,7 +633,8 @@ components:
           maxSizeBytes: 209715200
           maxDurationSec: 60
           contentTypes: [video/mp4, video/quicktime, video/webm]
-        voice: { maxSizeBytes: 20971520, maxDurationSec: 300, contentTypes: [audio/mp4, audio/webm] }
+        voice:
+          { maxSizeBytes: 20971520, maxDurationSec: 300, contentTypes: [audio/mp4, audio/webm] }
         thumbnail: { maxSizeBytes: 1048576, contentTypes: [image/jpeg] }
         avatar: { maxSizeBytes: 2097152, contentTypes: [image/jpeg] }
     Error:
@@ -681,7 +683,8 @@ components:
       properties: *notifyPrefsProperties
     User:
       type: object
-      required: [id, email, displayName, hasChosenName, avatarKey, avatarUrl, notifyPrefs, createdAt]
+      required:
+        [id, email, displayName, hasChosenName, avatarKey, avatarUrl, notifyPrefs, createdAt]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
