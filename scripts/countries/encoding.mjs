@@ -1,7 +1,5 @@
 // The inverse of utils/countries/encoding.js, which documents the format.
-const CHARACTER_OFFSET = 63;
-const CHUNK_BITS = 5;
-const CONTINUATION_FLAG = 1 << CHUNK_BITS;
+import { CHARACTER_OFFSET, CHUNK_BITS, CONTINUATION_FLAG } from '../../utils/countries/encoding.js';
 
 function encodeInteger(integer) {
   let remainder = integer < 0 ? ~(integer << 1) : integer << 1;

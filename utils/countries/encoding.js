@@ -1,7 +1,7 @@
 // Integers are stored as in the Encoded Polyline format: zigzag-signed, five bits per character.
-const CHARACTER_OFFSET = 63;
-const CHUNK_BITS = 5;
-const CONTINUATION_FLAG = 1 << CHUNK_BITS;
+export const CHARACTER_OFFSET = 63;
+export const CHUNK_BITS = 5;
+export const CONTINUATION_FLAG = 1 << CHUNK_BITS;
 
 export function decodeIntegers(text) {
   const integers = [];
