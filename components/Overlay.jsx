@@ -31,7 +31,9 @@ export default function Overlay() {
   return (
     <WindowContainer>
       <View style={[styles.overlay, { top: top + SPACING.sm }]}>
-        <NotificationBanner />
+        <View style={styles.bannerSlot}>
+          <NotificationBanner />
+        </View>
         <Toast />
       </View>
     </WindowContainer>
@@ -46,4 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  // Keeps the toast below a screen's header when there is no banner.
+  bannerSlot: { minHeight: 72, pointerEvents: 'box-none' },
 });

@@ -20,7 +20,7 @@ function renderItem({ item: { type, key, ...props } }) {
 
 export default function CountryListScreen() {
   const { bottom } = useSafeAreaInsets();
-  const { filter = 'all' } = useLocalSearchParams();
+  const { filter = 'all', focus } = useLocalSearchParams();
   const statusByIso2 = useSelector(selectStatusByIso2);
   const [query, setQuery] = useState('');
   const items = useMemo(
@@ -31,7 +31,7 @@ export default function CountryListScreen() {
   return (
     <Screen>
       <ScreenHeader title="Countries" />
-      <SearchField value={query} onChange={setQuery} />
+      <SearchField value={query} onChange={setQuery} autoFocus={focus === 'search'} />
       <StatusFilter value={filter} statusByIso2={statusByIso2} />
       {items.length === 0 ? (
         <EmptyCountryList query={query} filter={filter} />

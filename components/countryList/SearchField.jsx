@@ -4,7 +4,7 @@ import AppPressable from '../AppPressable';
 import { useFieldStyles } from '../form/fieldStyles';
 import Icon from '../Icon';
 
-export default function SearchField({ value, onChange }) {
+export default function SearchField({ value, onChange, autoFocus }) {
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
   return (
@@ -16,6 +16,7 @@ export default function SearchField({ value, onChange }) {
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"

@@ -30,7 +30,7 @@ export default function MapHeader() {
       <IconButton
         icon="search"
         label="Find a country"
-        onPress={() => router.navigate('/countries')}
+        onPress={() => router.navigate('/countries?focus=search')}
       />
       <IconButton
         icon="share-outline"

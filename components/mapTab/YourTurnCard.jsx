@@ -26,7 +26,7 @@ export default function YourTurnCard({ iso2, waitingCount }) {
       title={`Your turn: ${name}`}
       detail={
         waitingCount > 1
-          ? `${partnerName} scratched it and ${waitingCount - 1} more`
+          ? `${waitingCount - 1} more after this one`
           : `${partnerName} scratched it ${formatTimeAgo(partnerFinishedAt, now)}`
       }
       trailing={

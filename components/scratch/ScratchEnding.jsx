@@ -16,7 +16,7 @@ import { useCelebration } from '../opened/useCelebration';
 const FIND_COUNTRY_ACTION = {
   label: 'Find another country',
   icon: 'search',
-  onPress: () => router.replace('/countries'),
+  onPress: () => router.replace('/countries?focus=search'),
 };
 
 function getNextCountryAction(iso2) {
