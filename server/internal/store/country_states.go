@@ -2,13 +2,30 @@ package store
 
 import (
 	"context"
+	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"twofoil/server/internal/apperror"
 	"twofoil/server/internal/countries"
+)
+
+// countryStatesTemplate is formatted with a condition on the rows. $1 is the id of the user who sees them.
+const countryStatesTemplate = `
+	SELECT iso2,
+		coalesce(mine.progress, 0) AS my_progress, mine.finished_at AS my_finished_at,
+		coalesce(mine.revision, 0) AS revision, coalesce(mine.is_celebrated, false) AS is_celebrated,
+		coalesce(partner.progress, 0) AS partner_progress, partner.finished_at AS partner_finished_at,
+		ask.sent_at AS asked_at
+	FROM (SELECT * FROM scratches WHERE %[1]s AND user_id = $1) AS mine
+	FULL JOIN (SELECT * FROM scratches WHERE %[1]s AND user_id <> $1) AS partner USING (iso2)
+	FULL JOIN (SELECT * FROM ask_requests WHERE %[1]s AND from_user = $1) AS ask USING (iso2)
+	ORDER BY iso2`
+
+var (
+	allCountryStatesQuery = fmt.Sprintf(countryStatesTemplate, "couple_id = $2")
+	oneCountryStateQuery  = fmt.Sprintf(countryStatesTemplate, "couple_id = $2 AND iso2 = $3")
 )
 
 // CountryState is both partners' activity in one country, as one of them sees it.
@@ -52,29 +69,34 @@ func (s *Store) ListCountryStates(ctx context.Context, caller Caller) ([]Country
 	if caller.ActiveCoupleID == nil {
 		return nil, nil
 	}
-	return queryCountryStates(s.db, caller.UserID, gorm.Expr("couple_id = ?", caller.ActiveCoupleID)).Find(ctx)
-}
-
-func queryCountryStates(db *gorm.DB, userID uuid.UUID, condition any) gorm.ExecInterface[CountryState] {
-	return gorm.G[CountryState](db).Raw(`
-		SELECT iso2,
-			coalesce(mine.progress, 0) AS my_progress, mine.finished_at AS my_finished_at,
-			coalesce(mine.revision, 0) AS revision, coalesce(mine.is_celebrated, false) AS is_celebrated,
-			coalesce(partner.progress, 0) AS partner_progress, partner.finished_at AS partner_finished_at,
-			ask.sent_at AS asked_at
-		FROM (SELECT * FROM scratches WHERE ? AND user_id = ?) AS mine
-		FULL JOIN (SELECT * FROM scratches WHERE ? AND user_id <> ?) AS partner USING (iso2)
-		FULL JOIN (SELECT * FROM ask_requests WHERE ? AND from_user = ?) AS ask USING (iso2)
-		ORDER BY iso2`, condition, userID, condition, userID, condition, userID)
+	return queryCountryStates(ctx, s.db, allCountryStatesQuery, caller.UserID, caller.ActiveCoupleID)
 }
 
 func (tx coupleTransaction) getCountryState(ctx context.Context, iso2 string) (CountryState, error) {
-	condition := gorm.Expr("couple_id = ? AND iso2 = ?", tx.coupleID, iso2)
-	state, err := findOne(ctx, queryCountryStates(tx.db, tx.caller.UserID, condition))
-	if state == nil {
+	states, err := queryCountryStates(ctx, tx.db, oneCountryStateQuery, tx.caller.UserID, tx.coupleID, iso2)
+	if len(states) == 0 {
 		return CountryState{Iso2: iso2}, err
 	}
-	return *state, nil
+	return states[0], err
+}
+
+func queryCountryStates(ctx context.Context, db *gorm.DB, query string, arguments ...any) ([]CountryState, error) {
+	rows, err := getConnection(db).QueryContext(ctx, query, arguments...)
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	var states []CountryState
+	for rows.Next() {
+		var state CountryState
+		err := rows.Scan(&state.Iso2, &state.MyProgress, &state.MyFinishedAt, &state.Revision, &state.IsCelebrated,
+			&state.PartnerProgress, &state.PartnerFinishedAt, &state.AskedAt)
+		if err != nil {
+			return nil, err
+		}
+		states = append(states, state)
+	}
+	return states, rows.Err()
 }
 
 // updateCountryState passes a country's state to update under the couple's lock, and returns it.

@@ -74,11 +74,12 @@ func (s *Store) runInCoupleTransaction(ctx context.Context, caller Caller, run f
 		return err
 	}
 	return s.runInTransaction(ctx, func(tx *transaction) error {
-		couple, err := requireOne(ctx, gorm.G[Couple](tx.db).Raw(`
+		row := getConnection(tx.db).QueryRowContext(ctx, `
 			SELECT member_a, member_b FROM couples
-			WHERE id = ? AND status = 'active' AND ? IN (member_a, member_b)
-			FOR NO KEY UPDATE`, coupleID, caller.UserID), errCoupleRequired)
-		if err != nil {
+			WHERE id = $1 AND status = 'active' AND $2 IN (member_a, member_b)
+			FOR NO KEY UPDATE`, coupleID, caller.UserID)
+		var couple Couple
+		if err := scanRequiredRow(row, errCoupleRequired, &couple.MemberA, &couple.MemberB); err != nil {
 			return err
 		}
 		partnerID := *couple.getPartnerID(caller.UserID)

@@ -20,7 +20,7 @@ func (s *Store) PutScratch(ctx context.Context, caller Caller, iso2 string, prog
 		if isNewlyFinished {
 			state.MyFinishedAt = &tx.now
 		}
-		if err := tx.saveScratch(*state); err != nil || !isNewlyFinished {
+		if err := tx.saveScratch(ctx, *state); err != nil || !isNewlyFinished {
 			return err
 		}
 		return tx.notifyFinish(ctx, *state)
@@ -35,7 +35,7 @@ func (s *Store) DeleteScratch(ctx context.Context, caller Caller, iso2 string) (
 		}
 		state.MyProgress, state.MyFinishedAt = 0, nil
 		state.Revision++
-		if err := tx.saveScratch(*state); err != nil {
+		if err := tx.saveScratch(ctx, *state); err != nil {
 			return err
 		}
 		return tx.deleteNotifications(ctx, tx.partnerID, iso2, NotificationYourTurn)
@@ -54,14 +54,15 @@ func (s *Store) MarkCountriesCelebrated(ctx context.Context, caller Caller, iso2
 	})
 }
 
-func (tx coupleTransaction) saveScratch(state CountryState) error {
+func (tx coupleTransaction) saveScratch(ctx context.Context, state CountryState) error {
 	tx.invalidateForCouple(ResourceStates)
-	return tx.db.Exec(`
+	_, err := getConnection(tx.db).ExecContext(ctx, `
 		INSERT INTO scratches (couple_id, iso2, user_id, progress, finished_at, revision, is_celebrated)
-		VALUES (?, ?, ?, ?, ?, ?, false)
+		VALUES ($1, $2, $3, $4, $5, $6, false)
 		ON CONFLICT (couple_id, iso2, user_id) DO UPDATE
 		SET progress = excluded.progress, finished_at = excluded.finished_at, revision = excluded.revision`,
-		tx.coupleID, state.Iso2, tx.caller.UserID, state.MyProgress, state.MyFinishedAt, state.Revision).Error
+		tx.coupleID, state.Iso2, tx.caller.UserID, state.MyProgress, state.MyFinishedAt, state.Revision)
+	return err
 }
 
 func (tx coupleTransaction) notifyFinish(ctx context.Context, state CountryState) error {

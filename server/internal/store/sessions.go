@@ -65,13 +65,16 @@ func (s *Store) CreateSession(ctx context.Context, email string) (Session, error
 
 // GetCaller looks up a session that is neither expired nor revoked.
 func (s *Store) GetCaller(ctx context.Context, sessionID uuid.UUID) (Caller, error) {
-	return requireOne(ctx, gorm.G[Caller](s.db).Raw(`
+	row := getConnection(s.db).QueryRowContext(ctx, `
 		SELECT sessions.id AS session_id, users.id AS user_id, couples.id AS active_couple_id,
 			couples.member_a IS NOT DISTINCT FROM users.id AS is_member_a
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
 		LEFT JOIN couples ON couples.id = users.couple_id AND couples.status = 'active'
-		WHERE sessions.id = ? AND sessions.expires_at > ?`, sessionID, s.now()), errSessionNotValid)
+		WHERE sessions.id = $1 AND sessions.expires_at > $2`, sessionID, s.now())
+	var caller Caller
+	err := scanRequiredRow(row, errSessionNotValid, &caller.SessionID, &caller.UserID, &caller.ActiveCoupleID, &caller.IsMemberA)
+	return caller, err
 }
 
 // RefreshSession restarts the lifetime of the caller's session.

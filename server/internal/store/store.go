@@ -122,6 +122,21 @@ func requireOne[T any](ctx context.Context, query gorm.ExecInterface[T], missing
 	return row, err
 }
 
+// getConnection returns db's pool or transaction. The statements of PUT /scratch run on it directly,
+// because GORM's SQL builder and reflection take a fifth of that request's processor time.
+func getConnection(db *gorm.DB) gorm.ConnPool {
+	return db.Statement.ConnPool
+}
+
+// scanRequiredRow fills targets, or returns missingError if the query has no row.
+func scanRequiredRow(row *sql.Row, missingError error, targets ...any) error {
+	err := row.Scan(targets...)
+	if errors.Is(err, sql.ErrNoRows) {
+		return missingError
+	}
+	return err
+}
+
 // insertWithClientID inserts a row whose id the client chose, and refuses an id that is in use.
 func insertWithClientID[T any](ctx context.Context, tx *transaction, row *T) error {
 	result := gorm.WithResult()
