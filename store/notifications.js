@@ -15,8 +15,8 @@ const notificationsSlice = createSlice({
     notificationReceived(state, { payload: entry }) {
       state.bannerEntries.push(entry);
     },
-    bannerDismissed(state, { payload: types }) {
-      state.bannerEntries = state.bannerEntries.filter(({ type }) => !types.includes(type));
+    bannerDismissed(state, { payload: type }) {
+      state.bannerEntries = state.bannerEntries.filter((entry) => entry.type !== type);
     },
   },
   extraReducers: (builder) => builder.addCase(cacheCleared, () => initialState),

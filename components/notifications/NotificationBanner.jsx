@@ -15,12 +15,6 @@ import PromptCard from '../PromptCard';
 
 const BANNER_DURATION_MS = 7000;
 
-// A banner would only cover the screen that already shows its subject.
-function isSubjectOnScreen({ types, href }, pathname) {
-  if (types.includes('opened')) return pathname === '/opened' || pathname === `${href}/scratch`;
-  return types.includes('comment') && pathname === href;
-}
-
 export default function NotificationBanner() {
   const styles = useStyles();
   const dispatch = useDispatch();
