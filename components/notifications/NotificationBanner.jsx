@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectPartner, selectPartnerName } from '../../store/account';
+import { selectMyTurnIso2s } from '../../store/countryProgress';
 import { bannerDismissed, selectBannerEntries } from '../../store/notifications';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useOpenRoute } from '../../utils/hooks/useOpenRoute';
-import { getNextBanner } from '../../utils/notificationBanner';
+import { getNextBanner, isBannerRedundant } from '../../utils/notificationBanner';
 import { MIN_TOUCH_SIZE, SPACING, createThemedStyles } from '../../utils/theme';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
@@ -23,27 +24,31 @@ export default function NotificationBanner() {
   const partner = useSelector(selectPartner);
   const partnerName = useSelector(selectPartnerName);
   const entries = useSelector(selectBannerEntries);
-  const banner = useMemo(() => getNextBanner(entries, partnerName), [entries, partnerName]);
-  const isVisible = banner !== null && !isSubjectOnScreen(banner, pathname);
+  const myTurnCount = useSelector(selectMyTurnIso2s).length;
+  const banner = useMemo(
+    () => getNextBanner(entries, { partnerName, myTurnCount }),
+    [entries, partnerName, myTurnCount],
+  );
+  const isVisible = banner !== null && !isBannerRedundant(banner, pathname);
   useAnnouncement(isVisible && banner.title);
 
   useEffect(() => {
     if (!banner) return undefined;
     const durationMs = isVisible ? BANNER_DURATION_MS : 0;
-    const timeoutId = setTimeout(() => dispatch(bannerDismissed(banner.types)), durationMs);
+    const timeoutId = setTimeout(() => dispatch(bannerDismissed(banner.type)), durationMs);
     return () => clearTimeout(timeoutId);
   }, [banner, isVisible, dispatch]);
 
   if (!isVisible) return null;
 
-  const dismissBanner = () => dispatch(bannerDismissed(banner.types));
+  const dismissBanner = () => dispatch(bannerDismissed(banner.type));
   function openBanner() {
     dismissBanner();
     openRoute(banner.href);
   }
 
   return (
-    <Animated.View key={banner.types[0]} entering={FadeInUp} style={styles.banner}>
+    <Animated.View key={banner.type} entering={FadeInUp} style={styles.banner}>
       <PromptCard
         leading={<Avatar person={partner} color="partner" size={MIN_TOUCH_SIZE} />}
         title={banner.title}
