@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.{js,jsx}', '__tests__/**'];
+const TEST_FILES = ['**/*.test.{js,jsx}', '__tests__/**', '__mocks__/**'];
 
 // Imports point down this list, and no layer imports dev/.
 const LAYERS = ['app', 'components', 'store', 'services', 'utils'];

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
