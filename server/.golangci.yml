@@ -1,4 +1,4 @@
-version: "2"
+version: '2'
 linters:
   default: standard
   enable:
@@ -23,7 +23,7 @@ linters:
     depguard:
       rules:
         production:
-          files: ["$all", "!$test", "!**/dev/**", "!**/servertest/**"]
+          files: ['$all', '!$test', '!**/dev/**', '!**/servertest/**']
           deny:
             - pkg: twofoil/server/dev
               desc: the production binary contains no fakes
