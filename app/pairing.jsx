@@ -11,6 +11,7 @@ import ScreenScrollView from '../components/ScreenScrollView';
 import SegmentedControl from '../components/SegmentedControl';
 import { selectPartner } from '../store/account';
 import { toastShown } from '../store/ui';
+import { useIsCompactLayout } from '../utils/hooks/useIsCompactLayout';
 import { goToMap } from '../utils/navigation';
 
 const MODE_OPTIONS = [
@@ -21,6 +22,7 @@ const MODE_OPTIONS = [
 export default function PairingScreen() {
   const dispatch = useDispatch();
   const partnerName = useSelector(selectPartner)?.displayName;
+  const isCompact = useIsCompactLayout();
   const [mode, setMode] = useState('create');
 
   useEffect(() => {
@@ -31,10 +33,10 @@ export default function PairingScreen() {
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={isCompact && 'Connect'} />
       <ScreenScrollView>
         <View style={styles.heading}>
-          <AppText variant="display">{'Connect with\nyour partner'}</AppText>
+          {!isCompact && <AppText variant="display">{'Connect with\nyour partner'}</AppText>}
           <AppText color="textSecondary">One of you creates a code, the other enters it.</AppText>
         </View>
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />

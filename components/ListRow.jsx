@@ -11,6 +11,7 @@ export default function ListRow({
   leading,
   label,
   labelColor,
+  labelLineCount,
   detail,
   trailing,
   ...props
@@ -20,7 +21,9 @@ export default function ListRow({
     <Container style={[styles.row, props.disabled && styles.disabled]} {...props}>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.text}>
-        <AppText color={labelColor}>{label}</AppText>
+        <AppText color={labelColor} numberOfLines={labelLineCount}>
+          {label}
+        </AppText>
         {detail && (
           <AppText variant="caption" color="textSecondary">
             {detail}

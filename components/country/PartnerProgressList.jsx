@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectPartner, selectPartnerName, selectUser } from '../../store/account';
+import { selectPartner, selectUser } from '../../store/account';
 import { toWholePercent } from '../../utils/text';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -29,7 +29,6 @@ function ScratchState({ progress, isFinished, isFinishPending }) {
 export default function PartnerProgressList({ progress }) {
   const user = useSelector(selectUser);
   const partner = useSelector(selectPartner);
-  const partnerName = useSelector(selectPartnerName);
 
   return (
     <ListGroup>
@@ -46,7 +45,8 @@ export default function PartnerProgressList({ progress }) {
       />
       <ListRow
         leading={<Avatar person={partner ?? { displayName: '?' }} color="partner" />}
-        label={partnerName}
+        label={partner?.displayName ?? 'Partner'}
+        labelLineCount={1}
         trailing={
           partner ? (
             <ScratchState

@@ -13,7 +13,7 @@ import { RADIUS, SPACING, createThemedStyles } from '../../utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import CoupleAvatars from '../CoupleAvatars';
-import { useIsCompactLayout } from '../scratch/useIsCompactLayout';
+import { useIsCompactLayout } from '../../utils/hooks/useIsCompactLayout';
 
 const SLIDE_DISTANCE = 400;
 const SLIDE_ANIMATION = { duration: 380, easing: Easing.out(Easing.cubic) };

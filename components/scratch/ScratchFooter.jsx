@@ -4,7 +4,7 @@ import { SPACING } from '../../utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import ProgressRing from './ProgressRing';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../utils/hooks/useIsCompactLayout';
 
 export default function ScratchFooter({ country, progress, restingProgress, onFinish }) {
   const { bottom } = useSafeAreaInsets();

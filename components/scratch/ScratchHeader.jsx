@@ -6,7 +6,7 @@ import { OUTLINE_WIDTH, RADIUS, SPACING, createThemedStyles } from '../../utils/
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../utils/hooks/useIsCompactLayout';
 
 const LONG_NAME_LENGTH = 18;
 
