@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderCurve: 'continuous',
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.background,
+    backgroundColor: colors.dialog,
   },
   content: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.xl },
   illustration: { alignItems: 'center' },
