@@ -23,4 +23,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // Each screen test loads the whole app, and a worker does not release it afterwards.
+  workerIdleMemoryLimit: '1.5GB',
+};
