@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { formatDuration } from '../../utils/dates';
 import { clamp } from '../../utils/numbers';
+import { toWholePercent } from '../../utils/text';
 
 const STEP_SEC_BY_ACTION = { increment: 5, decrement: -5 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEP_SEC_BY_ACTION).map((name) => ({ name }));
@@ -24,8 +25,8 @@ export default function SeekArea({ positionSec, durationSec, onSeek, style, chil
         accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
-        aria-valuemax={Math.ceil(durationSec)}
-        aria-valuenow={Math.floor(positionSec)}
+        aria-valuemax={100}
+        aria-valuenow={toWholePercent(durationSec ? clamp(positionSec / durationSec, 0, 1) : 0)}
         aria-valuetext={formatDuration(positionSec)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
