@@ -17,13 +17,16 @@ export function useMemoryPages(filter) {
   }
 
   // RTK Query's `maxPages` adds and drops a page in one update. FlashList keeps its scroll position
-  // only when the row count changes, so the far page is dropped one render later.
+  // only when the row count changes, so the far page is dropped a frame later, once the list has
+  // laid out the added one.
   const trimFarPages = useEffectEvent(() => {
     if (directionRef.current) dispatch(trimPages(filter, directionRef.current));
     directionRef.current = null;
   });
   useEffect(() => {
-    if (data?.pages.length > MAX_PAGE_COUNT) trimFarPages();
+    if (!data || data.pages.length <= MAX_PAGE_COUNT) return undefined;
+    const frameId = requestAnimationFrame(() => trimFarPages());
+    return () => cancelAnimationFrame(frameId);
   }, [data]);
 
   function retryRequest() {
