@@ -45,6 +45,8 @@ export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
